@@ -1,0 +1,22 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Me } from '../types/api';
+
+export type SignOutReason = 'expired' | 'suspended' | 'notOnboarded';
+
+export interface SessionState {
+  status: 'restoring' | 'signedOut' | 'signedIn';
+  provider: Me | null;
+  /** Why the server ended the session. Null after the provider's own sign-out. */
+  signOutReason: SignOutReason | null;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+export function createSessionStore(): SessionStore {
+  return createStore<SessionState>(() => ({
+    status: 'restoring',
+    provider: null,
+    signOutReason: null,
+  }));
+}
