@@ -1,0 +1,17 @@
+import type { Coordinate } from '../types/geo';
+
+const EARTH_RADIUS_M = 6_371_000;
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Returns the great-circle (haversine) distance in meters. */
+export function getDistanceM(from: Coordinate, to: Coordinate): number {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
