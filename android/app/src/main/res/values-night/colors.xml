@@ -1,0 +1,3 @@
+<resources>
+  <color name="background">#11151B</color>
+</resources>
