@@ -1,0 +1,48 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vite';
+
+const port = Number(process.env.PREVIEW_PORT ?? 5173);
+const apiPort = Number(process.env.API_PORT ?? 8000);
+
+// Libraries ship their browser implementations as `.web.*` files.
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+];
+
+const serverOptions = {
+  host: '127.0.0.1',
+  port,
+  strictPort: true,
+  proxy: {
+    '/api/': {
+      target: `http://127.0.0.1:${apiPort}`,
+      ws: true,
+      rewrite: (path: string) => path.replace(/^\/api/, ''),
+    },
+  },
+};
+
+export default defineConfig(({ mode }) => ({
+  root: fileURLToPath(new URL('.', import.meta.url)),
+  cacheDir: `../node_modules/.vite/preview-${port}`,
+  define: {
+    __DEV__: JSON.stringify(mode === 'development'),
+    global: 'globalThis',
+    'process.env.JEST_WORKER_ID': 'undefined',
+  },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions,
+  },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  build: { emptyOutDir: true, chunkSizeWarningLimit: 4000 },
+  server: serverOptions,
+  preview: serverOptions,
+}));
