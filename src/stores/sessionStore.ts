@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Me } from '../types/api';
+import type { ProviderProfile } from '../types/api';
 
 export type SignOutReason = 'expired' | 'suspended' | 'notOnboarded';
 
 export interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
-  provider: Me | null;
+  provider: ProviderProfile | null;
   /** Why the server ended the session. Null after the provider's own sign-out. */
   signOutReason: SignOutReason | null;
 }
