@@ -16,6 +16,9 @@ const extensions = [
   '.js',
 ];
 
+// The icon library requires this only in an Expo web app, which the preview is not.
+const external = ['expo-font'];
+
 const serverOptions = {
   host: '127.0.0.1',
   port,
@@ -41,8 +44,12 @@ export default defineConfig(({ mode }) => ({
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
   },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  build: { emptyOutDir: true, chunkSizeWarningLimit: 4000 },
+  optimizeDeps: { rolldownOptions: { external, resolve: { extensions } } },
+  build: {
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: { external },
+  },
   server: serverOptions,
   preview: serverOptions,
 }));
