@@ -38,6 +38,7 @@ function buildBundle(platform, bundlePath) {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${path.dirname(bundlePath)}`,
   ]);
 }
 
