@@ -13,6 +13,7 @@ export function createControls(context: ControlContext) {
   return {
     device,
     sessionStore,
+    settingsStore: services.stores.settings,
     async signIn({ email, password }: Credentials) {
       if (sessionStore.getState().status === 'signedIn') {
         await services.session.signOut();

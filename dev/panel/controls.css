@@ -9,13 +9,9 @@
 }
 
 .buttons {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: repeat(3, 1fr);
   gap: 6px;
-}
-
-.buttons button {
-  flex: auto;
 }
 
 .panel :is(button, select) {

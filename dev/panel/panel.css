@@ -9,7 +9,6 @@
   color: var(--text);
   color-scheme: light dark;
   font-size: 13px;
-  font-variant-numeric: tabular-nums;
 }
 
 .phone-stage {

@@ -54,8 +54,7 @@ export function ClockSection({ controls }: ControlsProps) {
         ))}
       </div>
       <p className="hint">
-        The phone’s and the server’s clocks move together, and fixes keep
-        arriving.
+        Both clocks move together, and fixes keep arriving.
       </p>
     </Section>
   );
