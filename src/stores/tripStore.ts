@@ -19,7 +19,7 @@ export interface TripState {
   signal: 'good' | 'weak' | 'paused';
   /** Steps and points that the server has not acknowledged, by appointment id. */
   pendingCounts: Record<string, number>;
-  /** True from a failed upload until the next answered one. */
+  /** True while the running trip's uploads fail, or wait behind a refused step. */
   isUploadFailing: boolean;
 }
 

@@ -32,6 +32,12 @@ describe('a refused step', () => {
     });
   });
 
+  test('is not reported as "Tracking on"', async () => {
+    const app = await createRefusedTrip();
+
+    expect(app.getTrackingStatus()).toBe('offline');
+  });
+
   test('is not repeated on a timer', async () => {
     const app = await createRefusedTrip();
 

@@ -46,7 +46,7 @@ export class TripRecorder {
   }
 
   get isUploadFailing(): boolean {
-    return this.uploader.isFailing;
+    return this.uploader.isFailing || Boolean(this.trip.refusal?.stepType);
   }
 
   /** The queue is written before the trip, so it may hold a step that the trip lacks. */

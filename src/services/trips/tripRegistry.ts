@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../platform/adapters';
-import { isFinalStatus } from '../../stores/localTrip';
+import { isFinalStatus, isRunningStatus } from '../../stores/localTrip';
 import type { TripStore } from '../../stores/tripStore';
 import type { AppointmentStatus } from '../../types/api';
 import { DAY_MS } from '../../utils/time';
@@ -101,7 +101,10 @@ export class TripRegistry {
       pendingCounts: Object.fromEntries(
         entries.map(([id, { storage }]) => [id, storage.getPendingCount()]),
       ),
-      isUploadFailing: entries.some(([, recorder]) => recorder.isUploadFailing),
+      isUploadFailing: entries.some(
+        ([, { trip, isUploadFailing }]) =>
+          isRunningStatus(trip.status) && isUploadFailing,
+      ),
     });
   }
 }

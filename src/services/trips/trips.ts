@@ -1,39 +1,26 @@
-import type { QueryClient } from '@tanstack/react-query';
-
-import type { Adapters } from '../../platform/adapters';
-import type { TrackingNotice } from '../../platform/location';
 import { isFinalStatus, type StepType } from '../../stores/localTrip';
 import {
   getLocationProblem,
   selectActiveTrip,
   type LocationProblem,
-  type TripStore,
 } from '../../stores/tripStore';
 import type { Assignment, ProviderProfile } from '../../types/api';
-import type { Api } from '../api';
 import { invalidateAssignment } from '../live/cacheUpdates';
 import type { Queries } from '../queries/createQueries';
-import { invalidateKeys } from '../queries/queryClient';
-import { queryKeys } from '../queries/queryKeys';
-import { runInBackground } from '../runInBackground';
-import type { ServerClock } from '../serverClock';
 import { createSerialExecutor } from '../storage/serialExecutor';
-import { trackActiveTrip } from './activeTripTracking';
 import { createLocationAccess } from './locationAccess';
+import {
+  openProviderTrips,
+  type ProviderTripDependencies,
+} from './providerTrips';
 import type { TripRecorder } from './tripRecorder';
-import { TripRegistry } from './tripRegistry';
+import type { TripRegistry } from './tripRegistry';
 
 export type StartTripResult =
   'started' | 'anotherTripRunning' | LocationProblem;
 
-interface Dependencies {
-  adapters: Adapters;
-  api: Api;
-  clock: ServerClock;
+interface Dependencies extends Omit<ProviderTripDependencies, 'refreshAccess'> {
   queries: Queries;
-  queryClient: QueryClient;
-  store: TripStore;
-  getNotice(): TrackingNotice;
 }
 
 export type Trips = ReturnType<typeof createTrips>;
@@ -92,37 +79,14 @@ export function createTrips(dependencies: Dependencies) {
 
   /** Resumes `provider`'s stored trips. The result stops them and keeps their data. */
   async function open(provider: ProviderProfile): Promise<() => Promise<void>> {
-    const { rules } = provider;
-    const openedRegistry = new TripRegistry({
-      ...dependencies,
-      providerId: provider.id,
-      storage: adapters.storage,
-      maxBatchSize: rules.pointBatchMaxLength,
-      onServerStatusChange: (appointmentId, status) => {
-        invalidateAssignment(queryClient, appointmentId);
-        if (isFinalStatus(status)) {
-          invalidateKeys(queryClient, queryKeys.invoices);
-        }
-      },
-    });
-    await access.refreshAccess().catch(() => undefined);
-    await openedRegistry.load();
-    registry = openedRegistry;
-    const stopTracking = trackActiveTrip({
-      ...dependencies,
-      ...access,
-      registry,
-      rules,
-    });
-    const unsubscribe = adapters.lifecycle.subscribe(() =>
-      runInBackground(access.refreshAccess()),
+    const opened = await openProviderTrips(
+      { ...dependencies, ...access },
+      provider,
     );
-
+    registry = opened.registry;
     return () => {
       registry = null;
-      unsubscribe();
-      stopTracking();
-      return openedRegistry.close();
+      return opened.close();
     };
   }
 
