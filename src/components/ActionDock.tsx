@@ -1,0 +1,44 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '../theme/theme';
+import { spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+
+interface ActionDockProps extends PropsWithChildren {
+  /** Says why the action is disabled, or when it opens. */
+  hint?: string;
+}
+
+/** Holds a screen's primary action at the bottom edge. */
+export function ActionDock({ hint, children }: ActionDockProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.dock,
+        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+      ]}
+    >
+      {hint !== undefined && (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {hint}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  dock: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,48 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import type { Colors } from '../theme/colors';
+import { useTheme } from '../theme/theme';
+import { type TextVariant, typography } from '../theme/tokens';
+
+/** Text follows the system text size up to 200%, and never exceeds this size in points. */
+const MAX_SCALED_FONT_SIZE = 44;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: keyof Colors;
+  isCentered?: boolean;
+  /** Gives all digits one width, for money and timers. */
+  isNumeric?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isNumeric,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  const font = typography[variant];
+  return (
+    <Text
+      maxFontSizeMultiplier={Math.min(2, MAX_SCALED_FONT_SIZE / font.fontSize)}
+      style={[
+        styles.text,
+        font,
+        { color: colors[color] },
+        isCentered && styles.centered,
+        isNumeric && styles.numeric,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+  numeric: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,23 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+import { queryKeys } from '../services/queries/queryKeys';
+import type { AssignmentSegment } from '../types/api';
+import { useServices } from './useServices';
+
+export function useAssignments(segment: AssignmentSegment) {
+  return useInfiniteQuery(useServices().queries.assignments(segment));
+}
+
+export function useAssignment(appointmentId: string) {
+  return useQuery(useServices().queries.assignment(appointmentId));
+}
+
+export function useChangeAssignmentVehicle(appointmentId: string) {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (vehicleId: string) =>
+      api.changeAssignmentVehicle(appointmentId, vehicleId),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.assignments }),
+  });
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { MenuRow } from '../../components/MenuRow';
+import { useClockValue, useHasPassed } from '../../hooks/useClockValue';
+import { formatVehicleName } from '../../i18n/appointmentFormats';
+import { formatNearTime } from '../../i18n/dateFormats';
+import { joinParts } from '../../i18n/quantityFormats';
+import type { AppointmentStatus, Assignment } from '../../types/api';
+import { ChangeVehicleSheet } from './ChangeVehicleSheet';
+
+interface VehicleCardProps {
+  assignment: Assignment;
+  status: AppointmentStatus;
+}
+
+export function VehicleCard({ assignment, status }: VehicleCardProps) {
+  const { t } = useTranslation();
+  const { vehicle, vehicleChangeAllowedUntil, zoneAbbreviations } = assignment;
+  const [isChanging, setIsChanging] = useState(false);
+  const isLocked = useHasPassed(vehicleChangeAllowedUntil);
+  const time = useClockValue(nowMs =>
+    formatNearTime(t, vehicleChangeAllowedUntil, nowMs, zoneAbbreviations),
+  );
+  if (!vehicle) {
+    return null;
+  }
+
+  const canChange = status === 'awarded' && !isLocked;
+  const limit = isLocked
+    ? t('assignment.vehicleLockedSince', { time })
+    : t('assignment.vehicleChangeUntil', { time });
+  return (
+    <Card hasRows>
+      <MenuRow
+        icon="van-passenger"
+        title={formatVehicleName(t, vehicle)}
+        subtitle={joinParts(vehicle.plate, status === 'awarded' && limit)}
+        onPress={canChange ? () => setIsChanging(true) : undefined}
+      />
+      {isChanging && (
+        <ChangeVehicleSheet
+          assignment={assignment}
+          currentVehicle={vehicle}
+          onClose={() => setIsChanging(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { SplitRow } from '../../components/SplitRow';
+import type { Colors } from '../../theme/colors';
+
+export interface Figure {
+  label: string;
+  value: string;
+  color?: keyof Colors;
+}
+
+/** The large figure that a driver reads at a glance, beside an optional smaller one. */
+export function FigurePair({ main, side }: { main: Figure; side?: Figure }) {
+  return (
+    <SplitRow align="flex-end">
+      <View accessible style={styles.figure}>
+        <AppText variant="detail" color="textSecondary">
+          {main.label}
+        </AppText>
+        <AppText variant="display" isNumeric>
+          {main.value}
+        </AppText>
+      </View>
+      {side && (
+        <View accessible style={[styles.figure, styles.side]}>
+          <AppText variant="detail" color="textSecondary">
+            {side.label}
+          </AppText>
+          <AppText variant="figure" color={side.color} isNumeric>
+            {side.value}
+          </AppText>
+        </View>
+      )}
+    </SplitRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { maxWidth: '100%' },
+  side: { flexGrow: 1, alignItems: 'flex-end', paddingBottom: 2 },
+});

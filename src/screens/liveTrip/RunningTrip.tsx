@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { RefusalNotice } from '../../components/RefusalNotice';
+import { useLauncher } from '../../hooks/useLauncher';
+import { createStylesHook } from '../../theme/theme';
+import { radius, shadows, spacing, touchTarget } from '../../theme/tokens';
+import { getRouteGeometry } from '../../utils/appointment';
+import { LocationNotice } from './LocationNotice';
+import { PatientRow } from './PatientRow';
+import { StepActions } from './StepActions';
+import { StepProgress } from './StepProgress';
+import type { RunningTripProps } from './steps';
+import { TrackingIndicator } from './TrackingIndicator';
+import { TripFigures } from './TripFigures';
+import { TripMap } from './TripMap';
+
+/** The map over a panel. The panel's text scrolls; its buttons never leave the screen. */
+export function RunningTrip(trip: RunningTripProps) {
+  const { assignment, status } = trip;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const launcher = useLauncher();
+  const geometry = useMemo(() => getRouteGeometry(assignment), [assignment]);
+  const controlsHeight = insets.top + touchTarget.trip;
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.map, { minHeight: controlsHeight + radius.sheet }]}>
+        <TripMap {...trip} geometry={geometry} topInset={controlsHeight} />
+        <View style={[styles.controls, { top: insets.top }]}>
+          <IconButton
+            variant="floating"
+            icon="chevron-down"
+            label={t('trip.minimize')}
+            onPress={navigation.goBack}
+          />
+          <TrackingIndicator />
+          <IconButton
+            variant="floating"
+            icon="phone-outline"
+            label={t('common.callCoordinator')}
+            onPress={launcher.callCoordinator}
+          />
+        </View>
+      </View>
+      <View
+        style={[
+          styles.panel,
+          { paddingBottom: Math.max(insets.bottom, spacing.md) },
+        ]}
+      >
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <StepProgress status={status} />
+          <RefusalNotice appointmentId={assignment.id} />
+          <LocationNotice />
+          {launcher.failureText !== null && (
+            <Notice tone="warning" message={launcher.failureText} />
+          )}
+          <TripFigures {...trip} geometry={geometry} />
+          <PatientRow {...trip} onOpenDirections={launcher.openDirections} />
+        </ScrollView>
+        <StepActions {...trip} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  map: { flex: 1, marginBottom: -radius.sheet },
+  controls: {
+    position: 'absolute',
+    left: 14,
+    right: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.gutter,
+    paddingBottom: spacing.md,
+  },
+}));

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ActionDock } from '../../components/ActionDock';
+import { AreaStops } from '../../components/AppointmentStops';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FactChips } from '../../components/FactChips';
+import { OfferStateChip } from '../../components/OfferStateChip';
+import { ScheduleHeader } from '../../components/ScheduleHeader';
+import { ScrollBody } from '../../components/ScrollBody';
+import type { Offer } from '../../types/api';
+import { BidSummary } from './BidSummary';
+import { OutcomeNotice } from './OutcomeNotice';
+
+/** An awarded, cancelled or expired offer, whose addresses the server no longer sends. */
+export function ClosedOffer({ offer }: { offer: Offer }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { appointmentId, bid } = offer;
+  return (
+    <>
+      <ScrollBody>
+        <OutcomeNotice offer={offer} />
+        <Card>
+          <ScheduleHeader appointment={offer}>
+            <OfferStateChip offer={offer} />
+          </ScheduleHeader>
+          <FactChips facts={offer} isComplete />
+          <AreaStops facts={offer} />
+        </Card>
+        {bid && <BidSummary offer={offer} bid={bid} />}
+      </ScrollBody>
+      {bid?.status === 'won' && (
+        <ActionDock>
+          <Button
+            label={t('offer.viewAssignment')}
+            onPress={() =>
+              navigation.navigate('AssignmentDetail', { appointmentId })
+            }
+          />
+        </ActionDock>
+      )}
+    </>
+  );
+}
