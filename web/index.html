@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <link rel="icon" href="/favicon.svg" />
+    <title>Tenderway</title>
+  </head>
+  <body>
+    <div id="root"></div>
+    <noscript>Turn on JavaScript to use Tenderway.</noscript>
+    <script type="module" src="/src/main.tsx"></script>
+  </body>
+</html>

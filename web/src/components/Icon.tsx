@@ -1,0 +1,13 @@
+export function Icon({ path, size = 18 }: { path: string; size?: number }) {
+  return (
+    <svg
+      className="icon"
+      viewBox="0 0 24 24"
+      width={size}
+      height={size}
+      aria-hidden="true"
+    >
+      <path d={path} />
+    </svg>
+  );
+}

@@ -1,0 +1,41 @@
+.attention-filter {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(136px, 1fr));
+  gap: 8px;
+}
+
+.card.attention-tile {
+  display: grid;
+  align-content: start;
+  max-width: 280px;
+  padding: 8px 12px;
+  color: var(--textSecondary);
+  font-size: 0.8125rem;
+  font-weight: 500;
+  text-align: left;
+  cursor: pointer;
+}
+
+.card.attention-tile:hover {
+  border-color: var(--tone);
+}
+
+.card.attention-tile[aria-pressed='true'] {
+  border-color: var(--tone);
+  background: var(--tone-tint);
+  color: var(--tone);
+}
+
+.attention-tile__count {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  color: var(--text);
+  font-size: 1.25rem;
+  font-variant-numeric: tabular-nums;
+  font-weight: 700;
+}
+
+.attention-tile .icon {
+  color: var(--tone);
+}

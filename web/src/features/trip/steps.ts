@@ -1,0 +1,50 @@
+import type { Appointment, Schemas } from '../../api/types';
+import { MINUTE_MS } from '../../utils/calendar';
+
+type EventType = Schemas['TripEventType'];
+export type StepType = Schemas['StaffStepInput']['type'];
+
+const EVENT_LABELS: Record<EventType, string> = {
+  en_route: 'En route',
+  at_pickup: 'Arrived at pickup',
+  on_board: 'Patient on board',
+  at_destination: 'Arrived at destination',
+  no_show: 'No-show',
+  tracking_gap: 'Tracking gap',
+};
+
+const INTERPRETING_LABELS: Partial<Record<EventType, string>> = {
+  en_route: 'On the way',
+  at_pickup: 'Arrived',
+  on_board: 'Session started',
+  at_destination: 'Session finished',
+};
+
+export const NEXT_STEPS: Partial<Record<Appointment['status'], StepType[]>> = {
+  awarded: ['en_route'],
+  en_route: ['at_pickup'],
+  at_pickup: ['on_board', 'no_show'],
+  on_board: ['at_destination'],
+};
+
+export function getEventLabel(
+  type: EventType,
+  serviceType: Schemas['ServiceType'],
+): string {
+  return (
+    (serviceType === 'interpreting' && INTERPRETING_LABELS[type]) ||
+    EVENT_LABELS[type]
+  );
+}
+
+/** A typed time has no seconds, so one in the previous step's minute means that step's time. */
+export function resolveStepTime(
+  typedAt: string,
+  previousStepAt?: string,
+): string {
+  if (!previousStepAt) {
+    return typedAt;
+  }
+  const leadMs = Date.parse(previousStepAt) - Date.parse(typedAt);
+  return leadMs >= 0 && leadMs < MINUTE_MS ? previousStepAt : typedAt;
+}

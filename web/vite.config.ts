@@ -1,0 +1,26 @@
+import { defineConfig } from 'vite';
+
+const port = Number(process.env.WEBSITE_PORT ?? 5174);
+const apiOrigin = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
+
+const serverOptions = {
+  host: '127.0.0.1',
+  port,
+  strictPort: true,
+  proxy: {
+    '/staff': { target: apiOrigin, ws: true },
+    '/onboarding': apiOrigin,
+    '/rules': apiOrigin,
+  },
+};
+
+export default defineConfig({
+  root: import.meta.dirname,
+  // The site shares the API's origin, so its routes need a prefix of their own.
+  base: '/portal/',
+  cacheDir: `../node_modules/.vite/website-${port}`,
+  // The Content-Security-Policy need not allow data: URLs for fonts.
+  build: { assetsInlineLimit: 0 },
+  server: serverOptions,
+  preview: serverOptions,
+});
