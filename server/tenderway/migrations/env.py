@@ -1,0 +1,14 @@
+from alembic import context
+
+from tenderway.core.database import create_database_engine
+from tenderway.core.settings import DatabaseSettings
+from tenderway.models import Appointment
+
+database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+engine = create_database_engine(database_url)
+
+with engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Appointment.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
+engine.dispose()
