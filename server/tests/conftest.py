@@ -17,6 +17,7 @@ from tenderway.runtime import Dependencies, Runtime
 from tests.support import factory as factories
 from tests.support.api_client import ApiClient
 from tests.support.databases import create_temporary_database
+from tests.support.onboarding import INVITEE_EMAIL, InviteeClient
 from tests.support.servers import serve_app
 from tests.support.stand_ins import START_TIME, FixedClock, RecordingMailSender
 
@@ -148,3 +149,10 @@ def appointment(staff, provider, competitor):
 @pytest.fixture
 def create_assignment(staff, provider):
     return partial(factories.create_assignment, staff, provider)
+
+
+@pytest.fixture
+def invitee(staff, http_client, collect_emails):
+    invitation = staff.post("/staff/invitations", email=INVITEE_EMAIL)
+    [email] = collect_emails(INVITEE_EMAIL)
+    return InviteeClient(http_client, invitation, email)

@@ -71,6 +71,11 @@ class ApiClient:
     def list_values(self, path, field_name, **query):
         return [item[field_name] for item in self.list_items(path, **query)]
 
+    def sign_in(self, email, password, path="/auth/login"):
+        """Returns a client that holds the new session's access token."""
+        tokens = self.post(path, email=email, password=password)
+        return ApiClient(self.http_client, tokens["accessToken"])
+
     @contextmanager
     def open_socket(self):
         """Yields a `LiveSocket` that is already subscribed."""
