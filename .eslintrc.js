@@ -78,6 +78,7 @@ module.exports = {
       },
     },
     { files: ['dev/**', 'e2e/**'], env: { browser: true, node: true } },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.mjs'],
       env: { node: true, es2022: true },

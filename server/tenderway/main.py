@@ -78,6 +78,8 @@ def create_app(dependencies: Dependencies) -> FastAPI:
         lifespan=run_hub,
         # The interactive pages load scripts from a CDN; the OpenAPI file is in the repository.
         openapi_url=None,
+        # Spans would record query strings, which can hold a patient's name.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "A refusal or a failure"}},
     )

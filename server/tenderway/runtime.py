@@ -12,8 +12,8 @@ from sqlmodel import Session
 from tenderway.core.database import AppSession, create_database_engine
 from tenderway.core.ports import Clock, MailSender, RouteProvider
 from tenderway.core.settings import Settings
-from tenderway.live.envelope import LIVE_CHANNEL
 from tenderway.live.service import publish_outbox
+from tenderway.live.transient import TransientPublisher
 
 logger = logging.getLogger(__name__)
 
@@ -47,6 +47,7 @@ class Runtime:
             socket_connect_timeout=REDIS_TIMEOUT_S,
             retry=Retry(NoBackoff(), 0),
         )
+        self._transient_publisher = TransientPublisher(self.redis)
 
     @contextmanager
     def begin(self) -> Iterator[AppSession]:
@@ -56,14 +57,13 @@ class Runtime:
             session.commit()
         for callback in session.commit_callbacks:
             callback()
-        try:
-            if session.has_durable_broadcasts:
+        self._transient_publisher.publish(session.transient_broadcasts)
+        if session.has_durable_broadcasts:
+            try:
                 self.publish_outbox()
-            for payload in session.transient_broadcasts:
-                self.redis.publish(LIVE_CHANNEL, payload)
-        except (RedisError, OperationalError):
-            # The transaction is committed, so the caller succeeds; a periodic job retries.
-            logger.warning("Could not publish socket messages")
+            except (RedisError, OperationalError):
+                # The transaction is committed, so the caller succeeds; a periodic job retries.
+                logger.warning("Could not publish the socket message outbox")
 
     def publish_outbox(self) -> None:
         with Session(self.engine) as session, session.begin():

@@ -1,7 +1,18 @@
+import logging
+
 from celery import Celery
+from celery.signals import task_failure
 
 from tenderway.jobs import list_jobs
 from tenderway.runtime import Dependencies, Runtime
+
+logger = logging.getLogger(__name__)
+
+
+@task_failure.connect
+def log_job_failure(args: list[str], exception: Exception, **_details: object) -> None:
+    """Replaces Celery's own log line, which quotes the exception's message."""
+    logger.error("Job %s failed", args[0], exc_info=exception)
 
 
 def create_celery_app(dependencies: Dependencies) -> Celery:
@@ -11,6 +22,7 @@ def create_celery_app(dependencies: Dependencies) -> Celery:
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         worker_hijack_root_logger=False,
+        worker_redirect_stdouts=False,
         worker_enable_remote_control=False,
         # The jobs keep their progress in PostgreSQL, so the scheduler needs no state file.
         beat_scheduler="celery.beat:Scheduler",

@@ -16,6 +16,16 @@ ORTHOPEDICS, THERAPY, IMAGING, HAND_CLINIC, SPINE_CLINIC = CLINICS
 WHEELCHAIR = Mobility.WHEELCHAIR
 INTERPRETING = ServiceType.INTERPRETING
 
+# Hours from now, patient, clinic, provider and dollars.
+OTHER_TRIPS_TODAY = (
+    (-4.5, "Joan", THERAPY, "eastvalley", 68),
+    (-3.25, "Hector", ORTHOPEDICS, "camelback", 74),
+    (-2, "Elena", IMAGING, "eastvalley", 81),
+    (1.5, "Joan", IMAGING, "camelback", 59),
+    (2.75, "Hector", SPINE_CLINIC, "eastvalley", 52),
+    (5, "Curtis", ORTHOPEDICS, "camelback", 47),
+)
+
 CreateScenario = Callable[[Draft], Scenario]
 
 
@@ -73,6 +83,15 @@ def _seed_past(create: CreateScenario, now: datetime) -> None:
 
 def _seed_today(create: CreateScenario, now: datetime) -> None:
     minute = now.replace(second=0, microsecond=0)
+    quarter_hour = minute - timedelta(minutes=minute.minute % 15)
+    for hour_offset, patient_name, clinic_name, provider_key, dollars in OTHER_TRIPS_TODAY:
+        draft = Draft(patient_name, clinic_name, quarter_hour + timedelta(hours=hour_offset))
+        scenario = create(draft).award_bid(provider_key, dollars)
+        if hour_offset < 0:
+            scenario.complete_trip()
+        else:
+            scenario.notify_patient()
+
     on_board = create(
         Draft("Curtis", SPINE_CLINIC, minute - timedelta(minutes=4), mobility=WHEELCHAIR)
     )

@@ -7,6 +7,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, delete
 
 from tenderway.accounts.emails import queue_staff_invitation_email
+from tenderway.accounts.identity import SessionRevokedError
 from tenderway.accounts.passwords import INVITATION_LIFETIME, issue_temporary_password
 from tenderway.accounts.schemas import (
     CompanyInput,
@@ -98,6 +99,10 @@ def remove_member(session: AppSession, staff: CurrentStaff, account_id: UUID) ->
         raise ConflictError(
             ErrorCode.CANNOT_REMOVE_SELF, "a member cannot remove their own account"
         )
+    # Two members who remove each other at the same time must not both succeed.
+    session.get_one(ClientCompany, staff.company_id, with_for_update={"key_share": True})
+    if session.get(Account, staff.id) is None:
+        raise SessionRevokedError
     account = session.get(Account, account_id, with_for_update=True)
     if not account or (account.client_company_id, account.role) != (
         staff.company_id,

@@ -1,7 +1,7 @@
 """Password flows. Each uses short transactions, so no connection is held while bcrypt runs."""
 
 from sqlalchemy import func
-from sqlmodel import col, delete, select, update
+from sqlmodel import col, delete, select
 
 from tenderway.accounts import attempts, passwords
 from tenderway.accounts.emails import queue_password_reset_email
@@ -17,6 +17,11 @@ from tenderway.runtime import Runtime
 MAX_VALID_TEMPORARY_PASSWORDS = 10
 
 
+class InvalidCredentialsError(UnauthenticatedError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+
+
 def sign_in(
     runtime: Runtime, role: AccountRole, client_address: str, body: LoginInput
 ) -> TokenPair:
@@ -24,6 +29,7 @@ def sign_in(
         runtime, role, client_address, body.email, body.password
     )
     with runtime.begin() as session:
+        _lock_unchanged_account(session, account)
         if not is_temporary:
             return start_session(session, account)
         if role == AccountRole.PROVIDER:
@@ -41,9 +47,7 @@ def change_password(
     )
     password_hash = passwords.hash_password(body.new_password)
     with runtime.begin() as session:
-        session.run(
-            update(Account).where(col(Account.id) == account.id).values(password_hash=password_hash)
-        )
+        _lock_unchanged_account(session, account).password_hash = password_hash
         session.run(
             delete(TemporaryPassword).where(col(TemporaryPassword.account_id) == account.id)
         )
@@ -83,10 +87,18 @@ def _verify_credentials(
         password, account.password_hash if account else None
     )
     if account is None or not is_valid:
-        raise UnauthenticatedError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+        raise InvalidCredentialsError
     with runtime.begin() as session:
         attempts.clear_password_checks(session, email, client_address)
     return account, is_temporary
+
+
+def _lock_unchanged_account(session: AppSession, verified: Account) -> Account:
+    """Refuses when the account was deleted or its password changed while bcrypt ran."""
+    account = session.get(Account, verified.id, with_for_update={"key_share": True})
+    if account is None or account.password_hash != verified.password_hash:
+        raise InvalidCredentialsError
+    return account
 
 
 def _find_account(session: AppSession, role: AccountRole, email: str) -> Account | None:

@@ -29,14 +29,14 @@ def create_access_token(settings: Settings, claims: AccessClaims, role: AccountR
         "aud": role.value,
         "exp": datetime.now(UTC) + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(payload, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(payload, _load_signing_key(settings), JWT_ALGORITHM)
 
 
 def decode_access_token(settings: Settings, token: str, role: AccountRole) -> AccessClaims:
     try:
         payload = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            _load_signing_key(settings),
             algorithms=[JWT_ALGORITHM],
             audience=role.value,
             options={"require": ["exp", "sub", "sid"]},
@@ -56,3 +56,7 @@ def compute_digest(settings: Settings, secret: str) -> str:
     """Returns the keyed hash under which a random token or temporary password is stored."""
     key = settings.jwt_secret.get_secret_value().encode()
     return hmac.digest(key, secret.encode(), "sha256").hex()
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)

@@ -53,9 +53,5 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.TimeoutError)
     async def handle_database_outage(_request: Request, error: exc.SQLAlchemyError) -> Response:
-        logger.warning("Database unavailable: %s", error)
+        logger.warning("Database unavailable", exc_info=error)
         return build_error_response(503, ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable")
-
-    @app.exception_handler(500)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
-        return build_error_response(500, ErrorCode.INTERNAL_ERROR, "unexpected server error")

@@ -41,7 +41,7 @@ class RequestMiddleware:
         current_request_id.set(request_id)
         start_time_s = time.perf_counter()
         is_website = scope["path"].startswith(WEBSITE_BASE_PATH)
-        status_code = 500
+        status_code: int | None = None
 
         async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
@@ -68,6 +68,14 @@ class RequestMiddleware:
 
         try:
             await self._app(scope, receive, send_response)
+        except Exception:
+            # Starlette's own 500 response would bypass this middleware's headers.
+            if status_code is None:
+                response = build_error_response(
+                    500, ErrorCode.INTERNAL_ERROR, "unexpected server error"
+                )
+                await response(scope, receive, send_response)
+            raise
         finally:
             # The query string is left out, because a search can hold a patient's name.
             logger.info(

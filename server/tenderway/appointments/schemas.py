@@ -43,8 +43,12 @@ class EditableFields(RequestSchema):
 
 
 class AppointmentCreate(EditableFields):
-    """An interpreting-only appointment has one location, so it ignores the destination fields."""
+    """A client-generated `id` makes the request repeatable.
 
+    An interpreting-only appointment has one location, so it ignores the destination fields.
+    """
+
+    id: UUID | None = None
     service_type: ServiceType
     language_code: LanguageCode | None = None
     session_duration_min: int | None = Field(default=None, ge=5, le=720)
@@ -90,13 +94,17 @@ class AwardInput(RequestSchema):
     amount_cents: int
 
 
-class ReplaceProviderInput(ReasonInput):
+class RescheduleInput(ReasonInput):
     bid_deadline: Timestamp
-
-
-class RescheduleInput(ReplaceProviderInput):
     scheduled_pickup_at: Timestamp
     return_pickup_at: Timestamp | None = None
+
+
+class ReplaceProviderInput(ReasonInput):
+    """A new `scheduled_pickup_at` is needed when the provider has already missed the pickup."""
+
+    bid_deadline: Timestamp
+    scheduled_pickup_at: Timestamp | None = None
 
 
 class EligibilityOutput(ResponseSchema):

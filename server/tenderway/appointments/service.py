@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlalchemy import func, select
+
 from tenderway.appointments.offering import (
     list_offered_provider_ids,
     offer_appointment,
@@ -40,6 +42,8 @@ def create_appointment(
     session: AppSession, staff: CurrentStaff, body: AppointmentCreate, route: Route
 ) -> UUID:
     share_provider_roster(session, staff.company_id)
+    if body.id and _is_id_taken(session, body.id):
+        return get_appointment(session, staff, body.id).id
     fields: RowDict = {
         "route_polyline": route.polyline,
         "is_route_estimated": route.is_estimated,
@@ -119,6 +123,12 @@ def lock_appointment(session: AppSession, staff: CurrentStaff, appointment_id: U
     appointment = get_appointment(session, staff, appointment_id)
     session.refresh(appointment, with_for_update={"key_share": True})
     return appointment
+
+
+def _is_id_taken(session: AppSession, appointment_id: UUID) -> bool:
+    # No row exists to lock yet, so an advisory lock serializes concurrent repeats.
+    session.run(select(func.pg_advisory_xact_lock(func.hashtext(str(appointment_id)))))
+    return session.get(Appointment, appointment_id) is not None
 
 
 def _check_return_time(appointment: Appointment) -> None:

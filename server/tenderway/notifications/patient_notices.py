@@ -42,7 +42,8 @@ def issue_vehicle_notice_if_due(session: AppSession, appointment: Appointment) -
 
 
 def issue_cancellation_notice(session: AppSession, appointment: Appointment) -> None:
-    if appointment.is_patient_notice_issued:
+    """Tells a patient who was given a vehicle notice, or was promised one by a rearrangement."""
+    if appointment.is_patient_notice_issued or appointment.replaces_appointment_id:
         templates = texts.PATIENT_CANCELLED_NOTICE
         _issue_notice(session, appointment, PatientNoticeKind.CANCELLED, templates, {})
 

@@ -1,4 +1,5 @@
 import asyncio
+from email.errors import MessageError
 
 from aiosmtplib import SMTPDataError, SMTPException, SMTPNotSupported, SMTPRecipientsRefused
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
@@ -32,23 +33,24 @@ class SmtpMailSender:
         )
 
     def send_email(self, recipient: str, subject: str, body: str) -> None:
-        message = MessageSchema(
-            recipients=[NameEmail("", recipient)],
-            subject=subject,
-            body=body,
-            subtype=MessageType.plain,
-        )
         try:
+            message = MessageSchema(
+                recipients=[NameEmail("", recipient)],
+                subject=subject,
+                body=body,
+                subtype=MessageType.plain,
+            )
             asyncio.run(self._mailer.send_message(message))
         except SMTPRecipientsRefused as error:
             raise _convert_reply_code(error.recipients[0].code) from None
         except SMTPDataError as error:
             raise _convert_reply_code(error.code) from None
-        except (SMTPNotSupported, UnicodeError):
-            raise MailRejectedError("the SMTP server does not accept non-ASCII addresses") from None
+        except (SMTPNotSupported, ValueError, MessageError) as error:
+            # A message that cannot be encoded must leave the outbox, or it would block the rest.
+            raise MailRejectedError(f"cannot encode the message: {type(error).__name__}") from None
         except ConnectionErrors as error:
             raise MailUnavailableError(str(error)) from None
-        except SMTPException as error:
+        except (SMTPException, OSError) as error:
             raise MailUnavailableError(type(error).__name__) from None
 
 

@@ -92,15 +92,17 @@ def queue_offer_digests(session: AppSession) -> bool:
 def _claim_assignments(
     session: AppSession, lead_time: timedelta, is_pending: ColumnElement[bool]
 ) -> Sequence[Appointment]:
-    """Locks awarded appointments whose pickup is still ahead and at most `lead_time` away."""
+    """Locks active providers' awarded appointments whose pickup is at most `lead_time` ahead."""
     return session.exec(
         select(Appointment)
+        .join(Provider, col(Provider.id) == Appointment.provider_id)
         .where(
+            Provider.status == ProviderStatus.ACTIVE,
             Appointment.status == AppointmentStatus.AWARDED,
             Appointment.scheduled_pickup_at > session.now,
             Appointment.scheduled_pickup_at <= session.now + lead_time,
             is_pending,
         )
         .limit(BATCH_SIZE)
-        .with_for_update(skip_locked=True, key_share=True)
+        .with_for_update(skip_locked=True, key_share=True, of=Appointment)
     ).all()

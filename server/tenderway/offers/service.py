@@ -94,18 +94,19 @@ def open_offer(
     offer = session.scalar(
         select(Offer).filter_by(appointment_id=appointment_id, provider_id=provider.id)
     )
-    if offer is None:
+    bid = find_bid(session, provider, appointment_id)
+    if offer is None and bid is None:
         raise NotFoundError("offer for appointment", appointment_id)
     appointment = session.get_one(Appointment, appointment_id)
-    bid = find_bid(session, provider, appointment_id)
     fields = appointment.model_dump() | {
         "appointment_id": appointment.id,
-        "status": _convert_status(appointment.status),
+        # A bid outlives an offer that was retracted when the provider stopped being eligible.
+        "status": _convert_status(appointment.status) if offer else OfferStatus.CANCELLED,
         "bid": bid,
         "bid_status": bid.status if bid else None,
         "bid_amount_cents": bid.amount_cents if bid else None,
     }
-    if appointment.status != AppointmentStatus.OFFERED:
+    if offer is None or appointment.status != AppointmentStatus.OFFERED:
         return RedactedOffer(**fields)
     offer.opened_at = offer.opened_at or session.now
     overlaps = find_overlaps(appointment, list_commitments(session, [provider.id]))

@@ -1,5 +1,6 @@
 """Credential documents: rows in the database, files in the upload directory."""
 
+import os
 from functools import partial
 from pathlib import Path
 from uuid import UUID
@@ -66,7 +67,11 @@ def add_document(
     )
     session.add(document)
     session.settings.upload_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
-    get_document_path(session.settings, document.id).write_bytes(content)
+    with get_document_path(session.settings, document.id).open("wb") as file:
+        file.write(content)
+        # The file must be on disk before the row that promises it commits.
+        file.flush()
+        os.fsync(file.fileno())
     return DocumentOutput.model_validate(document)
 
 
@@ -93,7 +98,7 @@ def get_company_document(
         .join(Account)
         .where(CredentialDocument.id == document_id, Account.client_company_id == staff.company_id)
     ).first()
-    if document is None:
+    if document is None or not get_document_path(session.settings, document_id).exists():
         raise NotFoundError("document", document_id)
     return DocumentOutput.model_validate(document)
 

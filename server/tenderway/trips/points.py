@@ -1,8 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import bindparam, select, text
-from sqlmodel import col, update
+from sqlmodel import col
 
 from tenderway.appointments.service import get_appointment
 from tenderway.core import rules
@@ -33,19 +34,22 @@ LOCK_TRIP = (
     )
     .with_for_update(key_share=True)
 )
+# `points_json` is an array of [lat, lng, accuracy, epoch seconds]. One JSON parameter is encoded
+# several times faster than four array parameters.
 INSERT_POINTS = text("""
-    INSERT INTO track_points (appointment_id, lat, lng, accuracy_m, recorded_at)
-    SELECT :appointment_id, * FROM unnest(
-        CAST(:lats AS float8[]), CAST(:lngs AS float8[]),
-        CAST(:accuracies AS float8[]), CAST(:times AS timestamptz[])
+    WITH stored AS (
+        INSERT INTO track_points (appointment_id, lat, lng, accuracy_m, recorded_at)
+        SELECT :appointment_id, (point->0)::float8, (point->1)::float8, (point->2)::float8,
+               to_timestamp((point->3)::float8)
+        FROM jsonb_array_elements(CAST(:points_json AS jsonb)) AS point
+        ON CONFLICT DO NOTHING
+        RETURNING 1
+    ), received AS (
+        UPDATE appointments SET last_point_received_at = :now
+        WHERE id = :appointment_id AND EXISTS (SELECT FROM stored)
     )
-    ON CONFLICT DO NOTHING
+    SELECT count(*) FROM stored
 """)
-MARK_POINT_RECEIVED = (
-    update(Appointment)
-    .where(col(Appointment.id) == bindparam("appointment_id"))
-    .values(last_point_received_at=bindparam("now"))
-)
 
 
 def store_points(
@@ -58,22 +62,18 @@ def store_points(
     usable_points = _filter_usable_points(
         points, trip.trip_started_at, trip.ended_at or session.now
     )
-    stored_count = session.run(
-        INSERT_POINTS,
-        appointment_id=appointment_id,
-        lats=[point.lat for point in usable_points],
-        lngs=[point.lng for point in usable_points],
-        accuracies=[point.accuracy_m for point in usable_points],
-        times=[point.recorded_at for point in usable_points],
-    ).rowcount
+    is_silent = trip.status in RUNNING_STATUSES and (
+        trip.is_tracking_gap_open or is_silence_a_gap(trip.last_point_received_at, session.now)
+    )
+    # Loaded before the insert, which overwrites the time at which the silence began.
+    silent_trip = session.get_one(Appointment, appointment_id) if is_silent else None
+    stored_count = _insert_points(session, appointment_id, usable_points)
     if stored_count:
         send_to_staff(
             session, provider.company_id, TrackUpdatedMessage(appointment_id=appointment_id)
         )
-    if stored_count and trip.status in RUNNING_STATUSES:
-        if trip.is_tracking_gap_open or is_silence_a_gap(trip.last_point_received_at, session.now):
-            end_silence(session, session.get_one(Appointment, appointment_id))
-        session.run(MARK_POINT_RECEIVED, appointment_id=appointment_id, now=session.now)
+        if silent_trip:
+            end_silence(session, silent_trip)
     return PointBatchResult(
         status=trip.status,
         stored_count=stored_count,
@@ -99,6 +99,20 @@ def list_track_points(
     return Page(
         items=points, next_cursor=points[-1].recorded_at.isoformat() if is_page_full else None
     )
+
+
+def _insert_points(session: AppSession, appointment_id: UUID, points: list[PointInput]) -> int:
+    """Returns how many of `points` were new."""
+    rows = [
+        (point.lat, point.lng, point.accuracy_m, point.recorded_at.timestamp()) for point in points
+    ]
+    result = session.run(
+        INSERT_POINTS,
+        appointment_id=appointment_id,
+        points_json=to_json(rows).decode(),
+        now=session.now,
+    )
+    return int(result.scalar_one())
 
 
 def _filter_usable_points(

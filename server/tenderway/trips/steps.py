@@ -104,12 +104,24 @@ def _store_step(
     if event.is_after_cancellation:
         appointment.has_unreviewed_late_steps = True
     else:
-        # A phone whose clock runs ahead within the tolerance is not refused at a rule's boundary.
-        claimed_time = _clamp_time(step.at, previous_time, session.now + rules.CLOCK_SKEW_TOLERANCE)
-        check_step_timing(appointment, step.type, claimed_time, previous_time)
+        rule_time = _get_rule_time(session, appointment, step, previous_time)
+        check_step_timing(appointment, step.type, rule_time, previous_time)
         advance_trip(session, appointment, step_times | {step.type: at}, step.type)
     announce_appointment_update(session, appointment)
     return event
+
+
+def _get_rule_time(
+    session: AppSession, appointment: Appointment, step: StepInput, previous_time: datetime
+) -> datetime:
+    """Returns the time against which the step's rules are checked, so that skew refuses nothing."""
+    # A clock that runs ahead within the tolerance is taken at its word.
+    claimed_time = _clamp_time(step.at, previous_time, session.now + rules.CLOCK_SKEW_TOLERANCE)
+    skewed_step_id = session.exec(
+        select(TripEvent.id).filter_by(appointment_id=appointment.id, has_clock_skew=True)
+    ).first()
+    # Once a step of the trip has been clamped, the phone's times are not comparable with it.
+    return max(claimed_time, session.now) if skewed_step_id else claimed_time
 
 
 def _clamp_time(instant: datetime, earliest: datetime, latest: datetime) -> datetime:

@@ -32,7 +32,7 @@ def award_bid(
     locked_vehicle_id = bid.vehicle_id
     session.get_one(Provider, bid.provider_id, with_for_update={"read": True})
     if locked_vehicle_id:
-        session.get_one(Vehicle, locked_vehicle_id, with_for_update={"read": True})
+        session.get(Vehicle, locked_vehicle_id, with_for_update={"read": True})
     appointment = lock_appointment(session, staff, appointment_id)
     session.refresh(bid)
 

@@ -32,7 +32,7 @@ COPIED_FIELDS = {
     "route_polyline",
     "is_route_estimated",
     "excluded_provider_id",
-}
+} - {"id"}
 
 
 def cancel_appointment(
@@ -65,7 +65,8 @@ def replace_provider(
             ErrorCode.APPOINTMENT_NOT_AWARDED, f"appointment {appointment.id} has no provider"
         )
     record_action(session, staff, AuditAction.PROVIDER_REPLACED, appointment, body.reason)
-    changes = {"bid_deadline": body.bid_deadline, "excluded_provider_id": appointment.provider_id}
+    changes = body.model_dump(exclude={"reason"}, exclude_none=True)
+    changes["excluded_provider_id"] = appointment.provider_id
     return _rearrange(session, staff, appointment, body.reason, changes)
 
 

@@ -83,7 +83,7 @@ def _erase_trip_data(session: AppSession, provider: Provider) -> None:
 
 
 def _erase_identity(session: AppSession, provider: Provider) -> None:
-    account = session.get_one(Account, provider.auth_subject)
+    account = session.get_one(Account, provider.auth_subject, with_for_update=True)
     provider.auth_subject = None
     provider.contact_name = ""
     provider.phone = ""

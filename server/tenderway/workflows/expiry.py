@@ -8,6 +8,7 @@ from tenderway.core.database import AppSession
 from tenderway.live.service import announce_appointment_update
 from tenderway.models import Appointment
 from tenderway.models.enums import AppointmentStatus, NotificationType
+from tenderway.notifications.patient_notices import issue_cancellation_notice
 
 BATCH_SIZE = 100
 
@@ -38,6 +39,7 @@ def expire_due_appointments(session: AppSession) -> bool:
         appointment.status = AppointmentStatus.EXPIRED
         appointment.ended_at = session.now
         mark_live_bids_lost(session, appointment, NotificationType.OFFER_EXPIRED)
+        issue_cancellation_notice(session, appointment)
         announce_offer_closed(session, appointment)
         announce_appointment_update(session, appointment)
     return len(claimed_ids) == BATCH_SIZE
