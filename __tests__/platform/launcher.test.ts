@@ -2,12 +2,24 @@ import { Linking, Platform } from 'react-native';
 
 import { launcher } from '../../src/platform/native/launcher';
 
+let mockIsLocationServiceEnabled: boolean;
 let openedUrl: string;
 
+jest.mock('../../modules/tenderway-device', () => ({
+  TenderwayDevice: {
+    isLocationServiceEnabled: async () => mockIsLocationServiceEnabled,
+  },
+}));
+
 beforeEach(() => {
-  jest.spyOn(Linking, 'openURL').mockImplementation(async url => {
+  const recordUrl = async (url: string) => {
     openedUrl = url;
-  });
+  };
+  jest.spyOn(Linking, 'openURL').mockImplementation(recordUrl);
+  jest.spyOn(Linking, 'sendIntent').mockImplementation(recordUrl);
+  jest
+    .spyOn(Linking, 'openSettings')
+    .mockImplementation(() => recordUrl('app-settings:'));
 });
 
 test.each([
@@ -29,3 +41,18 @@ test.each([
 
   expect(openedUrl).toBe(expectedUrl);
 });
+
+test.each([
+  [true, 'app-settings:'],
+  [false, 'android.settings.LOCATION_SOURCE_SETTINGS'],
+])(
+  'with isLocationServiceEnabled %s, Android opens %s',
+  async (isEnabled, expectedUrl) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    mockIsLocationServiceEnabled = isEnabled;
+
+    await launcher.openSettings();
+
+    expect(openedUrl).toBe(expectedUrl);
+  },
+);

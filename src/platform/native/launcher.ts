@@ -1,9 +1,20 @@
 import { Linking, Platform } from 'react-native';
 
+import { TenderwayDevice } from '../../../modules/tenderway-device';
 import type { Launcher } from '../adapters';
 
 export const launcher: Launcher = {
-  openSettings: () => Linking.openSettings(),
+  async openSettings() {
+    // The app's own settings page has no switch for the phone's location.
+    if (
+      Platform.OS === 'android' &&
+      !(await TenderwayDevice.isLocationServiceEnabled())
+    ) {
+      await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+    } else {
+      await Linking.openSettings();
+    }
+  },
   async openDialer(phoneNumber) {
     // A comma makes the dialer pause before it sends an extension.
     const digits = phoneNumber.replace(/ext|x/i, ',').replace(/[^\d+,]/g, '');

@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Colors } from '../../theme/colors';
@@ -10,15 +11,24 @@ interface PinProps {
   colors: Colors;
 }
 
+function PinFrame({ children }: PropsWithChildren) {
+  // A map marker measures its first native child, so this view must not be flattened.
+  return (
+    <View collapsable={false} style={styles.frame}>
+      {children}
+    </View>
+  );
+}
+
 export function PickupPin({ colors }: PinProps) {
   const colorStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.primary,
   };
   return (
-    <View style={styles.frame}>
+    <PinFrame>
       <View style={[styles.pickup, colorStyle]} />
-    </View>
+    </PinFrame>
   );
 }
 
@@ -28,9 +38,9 @@ export function DestinationPin({ colors }: PinProps) {
     borderColor: colors.surface,
   };
   return (
-    <View style={styles.frame}>
+    <PinFrame>
       <View style={[styles.destination, colorStyle]} />
-    </View>
+    </PinFrame>
   );
 }
 
@@ -44,7 +54,7 @@ export function DriverPin({
     borderColor: colors.surface,
   };
   return (
-    <View style={styles.frame}>
+    <PinFrame>
       <View style={[styles.halo, { backgroundColor: colors.primary }]} />
       <View style={[styles.driver, colorStyle]}>
         <MaterialDesignIcons
@@ -53,7 +63,7 @@ export function DriverPin({
           color={colors.onPrimary}
         />
       </View>
-    </View>
+    </PinFrame>
   );
 }
 
