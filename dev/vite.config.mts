@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-import { defineConfig } from 'vite';
+import { createLogger, defineConfig } from 'vite';
 
 const port = Number(process.env.PREVIEW_PORT ?? 5173);
 const apiPort = Number(process.env.API_PORT ?? 8000);
@@ -32,7 +32,20 @@ const serverOptions = {
   },
 };
 
+/** Closing a page resets its proxied socket, which is not a failure. */
+function createQuietLogger() {
+  const logger = createLogger('warn');
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message)) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
 export default defineConfig(({ mode }) => ({
+  customLogger: createQuietLogger(),
   root: fileURLToPath(new URL('.', import.meta.url)),
   cacheDir: `../node_modules/.vite/preview-${port}`,
   define: {
@@ -48,7 +61,8 @@ export default defineConfig(({ mode }) => ({
   build: {
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: { external },
+    // Libraries carry 'use client' directives, which mean nothing here.
+    rolldownOptions: { external, checks: { moduleLevelDirective: false } },
   },
   server: serverOptions,
   preview: serverOptions,

@@ -37,6 +37,10 @@ textarea {
   pointer-events: none;
 }
 
+.lock-screen ~ .system-bars {
+  mix-blend-mode: normal;
+}
+
 .status-bar {
   display: flex;
   justify-content: space-between;

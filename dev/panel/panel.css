@@ -21,7 +21,10 @@
 .phone-stage iframe {
   flex: none;
   border: solid #20262f;
+  background: #20262f;
   border-radius: 52px;
+  /* Keeps the status bar's blend mode inside the rounded corners. */
+  isolation: isolate;
   box-shadow: 0 12px 32px #0a1a3340;
 }
 

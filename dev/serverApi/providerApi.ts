@@ -26,8 +26,13 @@ export function createProviderApi(apiUrl: string, account: Account) {
     }
     const vehicles =
       await client.get<Page<Schemas['VehicleOutput']>>('/vehicles');
-    return vehicles.items.find(vehicle => canCarry(vehicle, offer.mobility))
-      ?.id;
+    const vehicle = vehicles.items.find(item => canCarry(item, offer.mobility));
+    if (vehicle === undefined) {
+      throw new Error(
+        `the provider has no vehicle for mobility ${offer.mobility}`,
+      );
+    }
+    return vehicle.id;
   }
 
   return {

@@ -66,9 +66,14 @@ export function AppointmentsSection({ controls }: ControlsProps) {
         `/staff/appointments?${CANCELLABLE_QUERY}`,
       ),
   });
-  const appointments = (query.data?.items ?? []).filter(
-    ({ providerId }) => providerId === null || providerId === provider?.id,
-  );
+  const appointments = (query.data?.items ?? [])
+    .filter(
+      ({ providerId }) => providerId === null || providerId === provider?.id,
+    )
+    .sort(
+      (a, b) =>
+        Date.parse(a.scheduledPickupAt) - Date.parse(b.scheduledPickupAt),
+    );
 
   function renderActions({ id, status }: Appointment) {
     return (
