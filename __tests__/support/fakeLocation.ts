@@ -6,7 +6,7 @@ import type {
 } from '../../src/platform/location';
 import { Emitter } from './emitter';
 
-export const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
+const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
 
 export class FakeLocation implements LocationAdapter {
   access: LocationAccess = { permission: 'always', isServiceEnabled: true };

@@ -70,6 +70,8 @@ test('4. Deadline: Submit shows "Bidding closed" and the form becomes read-only'
   devApi,
 }) => {
   const { id } = await staffApi.createAppointment(IMMINENT_APPOINTMENT);
+  // A socket message would reveal the server's time and lock the form before the tap.
+  await preview.page.routeWebSocket('**/live', () => {});
   await preview.signIn();
   await app.openOffer(id);
   await app.getField('Your bid').fill('100');

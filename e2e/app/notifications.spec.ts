@@ -69,3 +69,27 @@ test('a disputed invoice is announced and shows the reason', async ({
 
   await expect(app.getText('The route was shorter.')).toBeVisible();
 });
+
+test('a toggle that is off silences its notifications, but not an award', async ({
+  app,
+  page,
+  preview,
+  createAssignment,
+}) => {
+  const getTitles = async () =>
+    (await preview.getState()).notifications.map(({ title }) => title);
+  await preview.signIn();
+  await app.getTab('Profile').click();
+  const toggleResponse = page.waitForResponse(
+    response =>
+      response.request().postData()?.includes('"offers":false') ?? false,
+  );
+  await page.getByRole('switch', { name: 'New offers' }).click();
+  await (await toggleResponse).finished();
+  await preview.setInForeground(false);
+
+  await createAssignment();
+
+  await expect.poll(getTitles).toContain('Bid won');
+  expect((await getTitles()).join()).not.toContain('New offer');
+});

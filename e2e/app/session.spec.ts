@@ -25,7 +25,7 @@ test('a reset e-mails a temporary password that leads to a new one', async ({
       .filter(({ to }) => to === email)
       .map(message => message.body)
       .join('\n');
-    return /temporary password\W*(?:is)?:\s+(\S+)/i.exec(body)?.[1] ?? '';
+    return /Temporary password: (\S+)/.exec(body)?.[1] ?? '';
   }
   await preview.open();
   await app.tap('Forgot password?');
@@ -105,4 +105,30 @@ test('signing out lasts through a restart', async ({ app, preview }) => {
   await preview.restart();
 
   await expect(app.getButton('Sign in')).toBeVisible();
+});
+
+test('a session revoked mid-trip keeps the queue for the next sign-in', async ({
+  app,
+  preview,
+  createProviderApi,
+  runningTripId,
+  finishTrip,
+  getEventTypes,
+}) => {
+  const { email, password } = logins.provider;
+  await preview.setOnline(false);
+  await finishTrip();
+  await createProviderApi('provider').post('/auth/password', {
+    email,
+    currentPassword: password,
+    newPassword: NEW_PASSWORD,
+  });
+  await preview.setOnline(true);
+  await expect(app.getText('Your session ended.')).toBeVisible();
+
+  await app.submitSignIn({ email, password: NEW_PASSWORD });
+
+  await expect
+    .poll(() => getEventTypes(runningTripId))
+    .toContain('at_destination');
 });

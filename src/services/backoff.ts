@@ -1,5 +1,5 @@
 const INITIAL_DELAY_MS = 1_000;
-export const MAX_BACKOFF_DELAY_MS = 30_000;
+const MAX_BACKOFF_DELAY_MS = 30_000;
 
 /**
  * Returns the delay before the next attempt, for `failureCount` >= 1.

@@ -4,7 +4,7 @@ import type { ServerClock } from '../serverClock';
 import { ApiError, convertToApiError } from './apiError';
 import { formatPath, type SendRequest } from './endpoints';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Returns a sender that uses `accessToken`, or no credentials if it is omitted. */
 export type HttpClient = (accessToken?: string) => SendRequest;

@@ -1,9 +1,9 @@
 import type { LiveMessage } from '../../types/api';
 
-export const PING_INTERVAL_MS = 25_000;
+const PING_INTERVAL_MS = 25_000;
 
 /** How long `ready` or a `pong` may take. A socket has no read timeout of its own. */
-export const RESPONSE_TIMEOUT_MS = 10_000;
+const RESPONSE_TIMEOUT_MS = 10_000;
 
 export interface SocketListener {
   onMessage(message: LiveMessage): void;

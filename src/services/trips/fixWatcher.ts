@@ -5,7 +5,7 @@ import { runInBackground } from '../runInBackground';
 const CHECK_INTERVAL_MS = 1_000;
 
 /** The signal counts as weak after this long without an accurate fix. */
-export const WEAK_SIGNAL_AFTER_MS = 30_000;
+const WEAK_SIGNAL_AFTER_MS = 30_000;
 
 interface Dependencies {
   location: LocationAdapter;

@@ -10,7 +10,7 @@ import { watchAccurateFixes } from './fixWatcher';
 import { createSampler, type SamplingRules } from './sampler';
 
 /** The system reports no permission change, so it is polled. */
-export const ACCESS_POLL_INTERVAL_MS = 3_000;
+const ACCESS_POLL_INTERVAL_MS = 3_000;
 
 export interface TrackingRules extends SamplingRules {
   maxAccuracyM: number;

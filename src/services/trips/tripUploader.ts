@@ -6,7 +6,7 @@ import { isRefusal, type ApiError } from '../http/apiError';
 import type { QueueEntry, TripStorage } from './tripStorage';
 
 /** Points wait this long for others to share their request. */
-export const POINT_UPLOAD_DELAY_MS = 3_000;
+const POINT_UPLOAD_DELAY_MS = 3_000;
 
 /** Refusals that concern the session or the request rate, not the uploaded data. */
 const TRANSIENT_STATUSES = [401, 403, 408, 429];
