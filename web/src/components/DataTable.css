@@ -45,8 +45,18 @@
   justify-content: flex-end;
 }
 
-.table__group {
+/* The cell spans only columns that are always shown, so the band is drawn apart from it. */
+.table__group td::before {
+  position: absolute;
+  inset: 1px 0 0;
+  z-index: -1;
   background: var(--background);
+  content: '';
+}
+
+.table__group {
+  position: relative;
+  isolation: isolate;
   font-size: 0.8125rem;
   font-weight: 600;
   white-space: nowrap;

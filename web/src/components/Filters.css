@@ -2,7 +2,7 @@
   position: relative;
   display: flex;
   align-items: center;
-  width: 280px;
+  width: 300px;
   max-width: 100%;
   color: var(--textSecondary);
 }
@@ -29,7 +29,7 @@
 
 .input.filter {
   width: auto;
-  max-width: 220px;
+  max-width: min(220px, 21vw);
 }
 
 .input.filter:not(:focus),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Button } from './Button';
 import { DataTable, type DataTableProps } from './DataTable';
 import { QueryState, type QueryLike } from './QueryState';
@@ -10,6 +10,39 @@ interface PagedTableProps<Row> extends Omit<DataTableProps<Row>, 'rows'> {
     fetchNextPage?: () => unknown;
   };
   emptyState: ReactNode;
+}
+
+/** Loads the next page as it nears the viewport, and on a click if that failed. */
+function NextPageButton({
+  isPending,
+  onClick,
+}: {
+  isPending?: boolean;
+  onClick: () => void;
+}) {
+  const buttonRef = useRef<HTMLButtonElement>(null);
+  useEffect(() => {
+    const observer = new IntersectionObserver(
+      ([entry]) => entry?.isIntersecting && buttonRef.current?.click(),
+      { rootMargin: '400px' },
+    );
+    if (buttonRef.current) {
+      observer.observe(buttonRef.current);
+    }
+    return () => observer.disconnect();
+  }, []);
+  return (
+    <div className="table__footer">
+      <Button
+        ref={buttonRef}
+        variant="quiet"
+        isPending={isPending}
+        onClick={onClick}
+      >
+        Show more
+      </Button>
+    </div>
+  );
 }
 
 /** A list page's table, with its loading, error and empty states and further pages. */
@@ -30,15 +63,11 @@ export function PagedTable<Row extends { id: string | number }>({
         }
       </QueryState>
       {query.hasNextPage && (
-        <div className="table__footer">
-          <Button
-            variant="quiet"
-            isPending={query.isFetchingNextPage}
-            onClick={() => query.fetchNextPage?.()}
-          >
-            Show more
-          </Button>
-        </div>
+        <NextPageButton
+          isPending={query.isFetchingNextPage}
+          onClick={() => query.fetchNextPage?.()}
+          key={query.data?.length}
+        />
       )}
     </div>
   );

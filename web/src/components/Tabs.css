@@ -1,16 +1,9 @@
 .tabs {
   display: flex;
-  flex-wrap: wrap-reverse;
-  align-items: flex-start;
-  justify-content: space-between;
-  gap: 0 16px;
-  border-bottom: 1px solid var(--border);
-}
-
-.tabs__list {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 0 20px;
+  gap: 20px;
+  overflow-x: auto;
+  box-shadow: inset 0 -1px var(--border);
+  white-space: nowrap;
 }
 
 .tabs__tab {
@@ -18,7 +11,7 @@
   align-items: center;
   gap: 6px;
   min-height: 44px;
-  margin-bottom: -1px;
+  outline-offset: -2px;
   padding: 0 2px;
   border: 0;
   border-bottom: 2px solid transparent;
@@ -37,10 +30,6 @@
   color: var(--primary);
 }
 
-.tabs__filters {
-  padding-bottom: 8px;
-}
-
 .count {
   min-width: 20px;
   padding: 0 6px;
@@ -52,4 +41,14 @@
   font-weight: 600;
   line-height: 20px;
   text-align: center;
+}
+
+@media (max-width: 1000px) {
+  .tabs {
+    gap: 10px;
+    font-size: 0.8125rem;
+  }
+  .tabs__tab {
+    gap: 4px;
+  }
 }

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import './Tabs.css';
 
 interface TabsProps<Value extends string> {
@@ -6,8 +5,6 @@ interface TabsProps<Value extends string> {
   options: readonly { value: Value; label: string; count?: number }[];
   value: Value;
   onChange: (value: Value) => void;
-  /** Filters shown at the end of the tab row. */
-  children?: ReactNode;
 }
 
 /** Underlined segments that filter the list below them. */
@@ -16,27 +13,23 @@ export function Tabs<Value extends string>({
   options,
   value,
   onChange,
-  children,
 }: TabsProps<Value>) {
   return (
-    <div className="tabs">
-      <div className="tabs__list" role="group" aria-label={label}>
-        {options.map(option => (
-          <button
-            key={option.value}
-            type="button"
-            className="tabs__tab"
-            aria-pressed={option.value === value}
-            onClick={() => onChange(option.value)}
-          >
-            {option.label}
-            {option.count !== undefined && (
-              <span className="count">{option.count}</span>
-            )}
-          </button>
-        ))}
-      </div>
-      {children && <div className="row tabs__filters">{children}</div>}
+    <div className="tabs" role="group" aria-label={label}>
+      {options.map(option => (
+        <button
+          key={option.value}
+          type="button"
+          className="tabs__tab"
+          aria-pressed={option.value === value}
+          onClick={() => onChange(option.value)}
+        >
+          {option.label}
+          {option.count !== undefined && (
+            <span className="count">{option.count}</span>
+          )}
+        </button>
+      ))}
     </div>
   );
 }

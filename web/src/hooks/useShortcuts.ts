@@ -6,7 +6,7 @@ function isTypingOrInOverlay(event: KeyboardEvent): boolean {
     event.target instanceof Element &&
     event.target.matches('input, textarea, select');
   return (
-    isTyping || document.querySelector('dialog[open], :popover-open') !== null
+    isTyping || document.querySelector('dialog[open], [role="menu"]') !== null
   );
 }
 

@@ -23,11 +23,10 @@
   top: 8px;
   left: 8px;
   z-index: 30;
-  translate: 0 -60px;
 }
 
-.skip-link:focus {
-  translate: none;
+.skip-link:not(:focus-within) {
+  clip-path: inset(50%);
 }
 
 @media (max-width: 1180px) {

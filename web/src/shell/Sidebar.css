@@ -33,14 +33,10 @@
   gap: 2px;
 }
 
-.sidebar__links + .sidebar__links {
-  margin-top: 10px;
-  padding-top: 10px;
-  border-top: 1px solid var(--border);
-}
-
 .sidebar__footer {
   margin-top: auto;
+  padding-top: 10px;
+  border-top: 1px solid var(--border);
 }
 
 .sidebar__link {

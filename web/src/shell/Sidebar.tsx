@@ -7,6 +7,7 @@ import {
 import { NavLink } from 'react-router';
 import { useBoardCounts } from '../api/appointments';
 import { useAwaitingApprovalCount } from '../api/invitations';
+import { useInvoices } from '../api/invoices';
 import type { ConnectionStatus } from '../api/live/useLiveUpdates';
 import { useProfile, useToday } from '../api/profile';
 import { useDeletionRequests } from '../api/providers';
@@ -27,6 +28,19 @@ const CONNECTION_STATUSES = {
   },
 };
 
+/** Some counts come from a list's first page, which is not known to be complete beyond this. */
+const MAX_COUNT = 99;
+
+function PendingCount({ count = 0 }: { count?: number }) {
+  return (
+    count > 0 && (
+      <span className="count tone-warning">
+        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+      </span>
+    )
+  );
+}
+
 interface SidebarProps {
   connectionStatus: ConnectionStatus;
   onShowShortcuts: () => void;
@@ -37,6 +51,7 @@ export function Sidebar({ connectionStatus, onShowShortcuts }: SidebarProps) {
   const connection = CONNECTION_STATUSES[connectionStatus];
   const pendingCounts: Record<string, number | undefined> = {
     '/': useBoardCounts(useToday()).data?.attentionCount,
+    '/invoices': useInvoices({ status: 'submitted' }).data?.length,
     '/providers': useAwaitingApprovalCount(),
     '/deletion-requests': useDeletionRequests('pending').data?.length,
   };
@@ -69,11 +84,7 @@ export function Sidebar({ connectionStatus, onShowShortcuts }: SidebarProps) {
             >
               <Icon path={icon} />
               <span className="sidebar__label">{label}</span>
-              {Boolean(pendingCounts[path]) && (
-                <span className="count tone-warning">
-                  {pendingCounts[path]}
-                </span>
-              )}
+              <PendingCount count={pendingCounts[path]} />
             </NavLink>
           ))}
         </div>

@@ -8,8 +8,9 @@
 .map .map__canvas {
   height: 100%;
   background:
-    radial-gradient(var(--control-border) 0.8px, transparent 1px) 0 0 / 18px
-      18px,
+    linear-gradient(var(--neutralTint) 1px, transparent 0) 0 0 / 32px 32px,
+    linear-gradient(90deg, var(--neutralTint) 1px, transparent 0) 0 0 / 32px
+      32px,
     var(--background);
   font: inherit;
   outline-offset: -2px;
@@ -37,8 +38,9 @@
 }
 
 .map .leaflet-control-scale-line {
+  border-width: 0 1px 1px;
   border-color: var(--textSecondary);
-  background: var(--surface);
+  background: var(--background);
   color: var(--textSecondary);
   font-size: 0.6875rem;
   text-shadow: none;

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import type { Coordinate } from '../../../../src/types/geo';
 import { useProfile } from '../../api/profile';
+import { usePreferences } from '../../hooks/usePreferences';
 import 'leaflet/dist/leaflet.css';
 import './MapFrame.css';
 
@@ -32,6 +33,7 @@ export function MapFrame({ label, height, onClick, children }: MapFrameProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map>();
   const { mapTileUrl, mapAttribution } = useProfile();
+  const { distanceUnit } = usePreferences();
 
   useEffect(() => {
     if (!containerRef.current) {
@@ -48,7 +50,7 @@ export function MapFrame({ label, height, onClick, children }: MapFrameProps) {
       scrollWheelZoom: false,
       attributionControl: false,
     });
-    L.control.scale().addTo(createdMap);
+
     // Leaflet observes only the window, and a dialog gets its size after mounting.
     const observer = new ResizeObserver(() => createdMap.invalidateSize());
     observer.observe(containerRef.current);
@@ -69,6 +71,17 @@ export function MapFrame({ label, height, onClick, children }: MapFrameProps) {
       tiles.remove();
     };
   }, [map, mapTileUrl]);
+
+  useEffect(() => {
+    const scale = L.control.scale({
+      metric: distanceUnit === 'km',
+      imperial: distanceUnit === 'mi',
+    });
+    map?.addControl(scale);
+    return () => {
+      scale.remove();
+    };
+  }, [map, distanceUnit]);
 
   useEffect(() => {
     const handleClick = (event: L.LeafletMouseEvent) =>

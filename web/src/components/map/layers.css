@@ -66,3 +66,8 @@
   stroke: var(--danger);
   stroke-dasharray: 6 9;
 }
+
+.map:has(.map-line--track) .map-line--route {
+  stroke-width: 8;
+  stroke-opacity: 0.35;
+}

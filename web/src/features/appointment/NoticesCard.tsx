@@ -44,7 +44,7 @@ export function NoticesCard({
         <p className="secondary">
           {endedAt
             ? 'None were sent.'
-            : 'None yet. After the award, the patient is told who is coming a day before pickup.'}
+            : 'None yet. Once awarded, the patient is told a day before pickup who is coming.'}
         </p>
       )}
       {patientNotices.map(notice => (

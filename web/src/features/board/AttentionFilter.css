@@ -1,13 +1,13 @@
 .attention-filter {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(136px, 1fr));
+  grid-template-columns: repeat(8, 1fr);
   gap: 8px;
 }
 
 .card.attention-tile {
   display: grid;
   align-content: start;
-  max-width: 280px;
+  white-space: nowrap;
   padding: 8px 12px;
   color: var(--textSecondary);
   font-size: 0.8125rem;
@@ -16,7 +16,7 @@
   cursor: pointer;
 }
 
-.card.attention-tile:hover {
+.card.attention-tile:enabled:hover {
   border-color: var(--tone);
 }
 
@@ -38,4 +38,23 @@
 
 .attention-tile .icon {
   color: var(--tone);
+}
+
+.card.attention-tile:disabled {
+  --tone: var(--textSecondary);
+  background: none;
+  box-shadow: none;
+  font-weight: 400;
+  cursor: default;
+}
+
+.attention-tile:disabled .attention-tile__count {
+  color: inherit;
+  font-weight: 400;
+}
+
+@media (max-width: 1380px) {
+  .attention-filter {
+    grid-template-columns: repeat(4, 1fr);
+  }
 }

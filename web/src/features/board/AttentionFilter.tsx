@@ -11,24 +11,20 @@ interface AttentionFilterProps {
   onChange: (reason: Reason | undefined) => void;
 }
 
+/** Shows every reason, so that a live update never moves a tile under the pointer. */
 export function AttentionFilter({
   counts,
   value,
   onChange,
 }: AttentionFilterProps) {
-  const reasons = ATTENTION_OPTIONS.filter(
-    reason => counts[reason.value] || reason.value === value,
-  );
-  if (reasons.length === 0) {
-    return null;
-  }
   return (
     <div className="attention-filter" role="group" aria-label="Reason">
-      {reasons.map(reason => (
+      {ATTENTION_OPTIONS.map(reason => (
         <button
           key={reason.value}
           type="button"
           className={`card attention-tile tone-${reason.tone}`}
+          disabled={!counts[reason.value] && reason.value !== value}
           aria-pressed={reason.value === value}
           onClick={() =>
             onChange(reason.value === value ? undefined : reason.value)

@@ -55,6 +55,13 @@ export function BoardPage() {
         value={view}
         onChange={filters.showView}
       />
+      {view === 'attention' && counts && (
+        <AttentionFilter
+          counts={counts.attentionReasonCounts}
+          value={apiFilters.attentionReason}
+          onChange={reason => updateFilters({ reason })}
+        />
+      )}
       <div className="row">
         <SearchFilter
           label="Search patient, claim or address"
@@ -70,13 +77,6 @@ export function BoardPage() {
         />
         <ProviderFilter />
       </div>
-      {view === 'attention' && counts && (
-        <AttentionFilter
-          counts={counts.attentionReasonCounts}
-          value={apiFilters.attentionReason}
-          onChange={reason => updateFilters({ reason })}
-        />
-      )}
       <PagedTable
         label="Appointments"
         query={board}

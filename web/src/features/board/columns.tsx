@@ -79,7 +79,7 @@ export const BOARD_COLUMNS: Column<Row>[] = [
   { header: 'Pickup', width: 100, render: row => <PickupCell row={row} /> },
   {
     header: 'Patient',
-    width: '13%',
+    width: '15%',
     render: row => (
       <TwoLineCell caption={row.claimNumber}>
         <Link className="row-link" to={`/appointments/${row.id}`}>

@@ -24,7 +24,7 @@ export const BOARD_VIEWS: Record<BoardViewName, BoardView> = {
   running: { label: 'In progress', statuses: RUNNING_STATUSES },
   finished: { label: 'Finished', statuses: ['completed', 'no_show'] },
   cancelled: {
-    label: 'Cancelled or expired',
+    label: 'Not run',
     statuses: ['cancelled', 'expired'],
   },
 };

@@ -1,5 +1,10 @@
 import { FormProvider } from 'react-hook-form';
-import { saveLocation, useSavedLocations } from '../../api/locations';
+import {
+  deleteLocation,
+  saveLocation,
+  useSavedLocations,
+} from '../../api/locations';
+import { useProfile } from '../../api/profile';
 import { TextField } from '../../components/form/fields';
 import { FormDialog } from '../../components/form/FormDialog';
 import { useDialogForm } from '../../components/form/useDialogForm';
@@ -22,7 +27,7 @@ function LocationMap() {
 }
 
 export type LocationTexts = Partial<
-  ReturnType<typeof toStopTexts> & { name: string }
+  ReturnType<typeof toStopTexts> & { id: string; name: string }
 >;
 
 export function LocationDialog({
@@ -32,6 +37,7 @@ export function LocationDialog({
   initialTexts: LocationTexts;
   onClose: () => void;
 }) {
+  const { company } = useProfile();
   const savedLocations = useSavedLocations().data ?? [];
   const form = useDialogForm({
     defaultValues: {
@@ -45,6 +51,7 @@ export function LocationDialog({
         values.pickupAddress,
         values.pickupArea,
         values.pickupCoordinate,
+        company.timeZone,
       );
       return combineResults({
         name: parseLine(values.name, 'Name this location.'),
@@ -53,25 +60,30 @@ export function LocationDialog({
         pickupCoordinate: stop.coordinate,
       });
     },
-    submit: parsed =>
-      saveLocation({
+    async submit(parsed) {
+      const saved = await saveLocation({
         name: parsed.name,
         address: parsed.pickupAddress,
         area: parsed.pickupArea,
         ...parsed.pickupCoordinate,
-      }),
+      });
+      // The server keys locations by name, so a rename leaves the old one behind.
+      if (initialTexts.id && initialTexts.id !== saved.id) {
+        await deleteLocation(initialTexts.id);
+      }
+    },
     successMessage: 'Location saved.',
     onClose,
   });
   const typedName = form.watch('name').trim();
   const isReplacing = savedLocations.some(
-    location => location.name === typedName,
+    ({ id, name }) => name === typedName && id !== initialTexts.id,
   );
 
   return (
     <FormProvider {...form}>
       <FormDialog
-        title="Save a location"
+        title={initialTexts.id ? 'Edit location' : 'Save a location'}
         submitLabel="Save location"
         form={form}
         onClose={onClose}
@@ -80,7 +92,10 @@ export function LocationDialog({
           form={form}
           name="name"
           label="Name"
-          hint={isReplacing && 'Saving updates the location with this name.'}
+          hint={
+            isReplacing &&
+            'This replaces the location that already has this name.'
+          }
         />
         <StopFields stop="pickup" legend="Street" />
         <LocationMap />

@@ -56,7 +56,7 @@ export function LocationsPage() {
       <IconButton
         icon={mdiPencilOutline}
         label={`Edit ${row.name}`}
-        onClick={() => setEditedTexts({ name: row.name, ...toStopTexts(row) })}
+        onClick={() => setEditedTexts({ ...row, ...toStopTexts(row) })}
       />
       <IconButton
         icon={mdiDeleteOutline}

@@ -20,11 +20,32 @@ export function toStopTexts(location: Schemas['LocationOutput']) {
   };
 }
 
-export function parseStop(address: string, area: string, coordinate: string) {
+/** Catches the commonest slip in American coordinates: a longitude without its minus sign. */
+function parseCoordinateInZone(
+  text: string,
+  timeZone: string,
+): ReturnType<typeof parseCoordinate> {
+  const result = parseCoordinate(text);
+  const isOnWrongSide =
+    timeZone.startsWith('America/') && (result.value?.lng ?? 0) > 0;
+  return isOnWrongSide
+    ? {
+        error:
+          'That is east of Greenwich. In the Americas, the longitude needs a minus sign.',
+      }
+    : result;
+}
+
+export function parseStop(
+  address: string,
+  area: string,
+  coordinate: string,
+  timeZone: string,
+) {
   return {
     address: parseLine(address, 'Enter the address.', ADDRESS_MAX_LENGTH),
     area: parseLine(area, 'Enter the neighborhood or city.'),
-    coordinate: parseCoordinate(coordinate),
+    coordinate: parseCoordinateInZone(coordinate, timeZone),
   };
 }
 

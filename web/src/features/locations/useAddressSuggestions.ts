@@ -25,7 +25,7 @@ export function useAddressSuggestions(
     .map(location => ({
       id: location.id,
       label: location.name,
-      caption: location.address,
+      caption: location.address.replace(`${location.name}, `, ''),
       icon: mdiStarOutline,
       onSelect: () => onSelect(location),
     }));

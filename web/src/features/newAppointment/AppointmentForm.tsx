@@ -37,10 +37,14 @@ export function AppointmentForm({
   const showToast = useShowToast();
   const { distanceUnit } = usePreferences();
   const [locationToSave, setLocationToSave] = useState<LocationTexts>();
+  // Repeating a request whose response was lost then sends no second offer.
+  const [requestId] = useState(() =>
+    window.isSecureContext ? crypto.randomUUID() : undefined,
+  );
   const form = useApiForm({
     defaultValues: initialValues,
     parse: values => parseAppointment(values, getServerNow(), distanceUnit),
-    submit: createAppointment,
+    submit: body => createAppointment({ ...body, id: requestId }),
     onSuccess({ id, offerCount }) {
       showToast({
         message: `Offer sent to ${formatCount(offerCount, 'provider')}.`,
@@ -73,6 +77,7 @@ export function AppointmentForm({
                   form={form}
                   name="patientLastInitial"
                   label="Last initial"
+                  hint="Only the first letter is kept."
                 />
               </div>
             </Card>

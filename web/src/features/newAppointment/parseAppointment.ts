@@ -35,11 +35,13 @@ export function parseAppointment(
     values.pickupAddress,
     values.pickupArea,
     values.pickupCoordinate,
+    timeZone,
   );
   const destination = parseStop(
     values.destAddress,
     values.destArea,
     values.destCoordinate,
+    timeZone,
   );
 
   const result = combineResults({

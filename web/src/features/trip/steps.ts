@@ -1,5 +1,4 @@
 import type { Appointment, Schemas } from '../../api/types';
-import { MINUTE_MS } from '../../utils/calendar';
 
 type EventType = Schemas['TripEventType'];
 export type StepType = Schemas['StaffStepInput']['type'];
@@ -35,16 +34,4 @@ export function getEventLabel(
     (serviceType === 'interpreting' && INTERPRETING_LABELS[type]) ||
     EVENT_LABELS[type]
   );
-}
-
-/** A typed time has no seconds, so one in the previous step's minute means that step's time. */
-export function resolveStepTime(
-  typedAt: string,
-  previousStepAt?: string,
-): string {
-  if (!previousStepAt) {
-    return typedAt;
-  }
-  const leadMs = Date.parse(previousStepAt) - Date.parse(typedAt);
-  return leadMs >= 0 && leadMs < MINUTE_MS ? previousStepAt : typedAt;
 }

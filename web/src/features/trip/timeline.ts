@@ -57,7 +57,7 @@ function toEventEntry(
   if (type === 'tracking_gap') {
     const caption = endedAt
       ? `No signal for ${formatInterval(Date.parse(endedAt) - Date.parse(at))}`
-      : 'No signal since';
+      : 'Still no signal';
     return { at, title, caption, icon: mdiSignalOff, tone: 'danger' };
   }
   const warnings = event.flags.map(flag =>

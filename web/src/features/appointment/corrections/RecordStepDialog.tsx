@@ -10,16 +10,14 @@ import { combineResults } from '../../../parsing/result';
 import { parseReason } from '../../../parsing/text';
 import { DateTimeFields } from '../../schedule/DateTimeFields';
 import { parseDateAndTime, toDateAndTimeTexts } from '../../schedule/schedule';
-import { getEventLabel, NEXT_STEPS, resolveStepTime } from '../../trip/steps';
+import { getEventLabel, NEXT_STEPS } from '../../trip/steps';
 import type { CorrectionProps } from './types';
 
 export function RecordStepDialog({ appointment, onClose }: CorrectionProps) {
   const { timeZone, serviceType } = appointment;
   // Fixed on opening, so that a step arriving from the phone does not change the choice.
   const [steps] = useState(NEXT_STEPS[appointment.status] ?? []);
-  const previousStepAt = appointment.events.findLast(
-    event => event.type !== 'tracking_gap',
-  )?.at;
+
   const nowTexts = toDateAndTimeTexts(getServerNow(), timeZone);
 
   const form = useDialogForm({
@@ -44,12 +42,7 @@ export function RecordStepDialog({ appointment, onClose }: CorrectionProps) {
         reason: parseReason(values.reason),
       });
     },
-    submit: ({ type, at, reason }) =>
-      recordStep(appointment.id, {
-        type,
-        at: resolveStepTime(at, previousStepAt),
-        reason,
-      }),
+    submit: step => recordStep(appointment.id, step),
     successMessage: 'Step recorded.',
     onClose,
   });

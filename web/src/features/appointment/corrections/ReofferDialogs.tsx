@@ -5,7 +5,7 @@ import {
   rescheduleAppointment,
 } from '../../../api/appointments';
 import { getServerNow } from '../../../api/serverClock';
-import type { Appointment } from '../../../api/types';
+import type { Appointment, Schemas } from '../../../api/types';
 import { ReasonField } from '../../../components/form/fields';
 import { FormDialog } from '../../../components/form/FormDialog';
 import { useApiForm } from '../../../components/form/useApiForm';
@@ -27,38 +27,40 @@ import {
 } from '../../schedule/schedule';
 import type { CorrectionProps } from './types';
 
-const REOFFER_EFFECT =
-  'This cancels the appointment and sends a linked offer for new bids. A patient who had a notice is told that the ride is being rearranged.';
-
-function useOpenNewOffer() {
-  const navigate = useNavigate();
-  const showToast = useShowToast();
-  return ({ id, offerCount }: Appointment) => {
-    showToast({
-      message: `New offer sent to ${formatCount(offerCount, 'provider')}.`,
-    });
-    void navigate(`/appointments/${id}`);
-  };
+interface ReofferDialogProps extends CorrectionProps {
+  title: string;
+  /** Who gets the new offer, in the user's words. */
+  recipients: string;
+  isReturnEditable: boolean;
+  submit: (body: Schemas['RescheduleInput']) => Promise<Appointment>;
 }
 
-export function RescheduleDialog({
+/** Cancels the appointment, sends a linked offer, and opens that offer. */
+function ReofferDialog({
   appointment,
+  title,
+  recipients,
+  isReturnEditable,
+  submit,
   onClose,
-  description = REOFFER_EFFECT,
-}: CorrectionProps & { description?: string }) {
+}: ReofferDialogProps) {
+  const navigate = useNavigate();
+  const showToast = useShowToast();
   const { timeZone } = appointment;
   const getClock = () => ({ nowMs: getServerNow(), timeZone });
   const pickupTexts = toDateAndTimeTexts(
     appointment.scheduledPickupAt,
     timeZone,
   );
+
   const form = useApiForm({
     defaultValues: {
       pickupDate: pickupTexts.date,
       scheduledPickupAt: pickupTexts.time,
       returnDate: '',
-      returnPickupAt: toDateAndTimeTexts(appointment.returnPickupAt, timeZone)
-        .time,
+      returnPickupAt: isReturnEditable
+        ? toDateAndTimeTexts(appointment.returnPickupAt, timeZone).time
+        : '',
       ...DEFAULT_DEADLINE_VALUES,
       reason: '',
     },
@@ -72,15 +74,20 @@ export function RescheduleDialog({
         reason: parseReason(values.reason),
       });
     },
-    submit: body => rescheduleAppointment(appointment.id, body),
-    onSuccess: useOpenNewOffer(),
+    submit,
+    onSuccess({ id, offerCount }) {
+      showToast({
+        message: `New offer sent to ${formatCount(offerCount, 'provider')}.`,
+      });
+      void navigate(`/appointments/${id}`);
+    },
   });
 
   return (
     <FormProvider {...form}>
       <FormDialog
-        title="Reschedule"
-        description={description}
+        title={title}
+        description={`This cancels the appointment and sends a linked offer to ${recipients}. A patient who had a notice is told that the ride is being rearranged.`}
         submitLabel="Send new offer"
         form={form}
         onClose={onClose}
@@ -93,7 +100,7 @@ export function RescheduleDialog({
             timeZone={timeZone}
           />
         </div>
-        {appointment.roundTrip && <ReturnFields timeZone={timeZone} />}
+        {isReturnEditable && <ReturnFields timeZone={timeZone} />}
         <DeadlineFields
           pickupAt={
             parsePickup(form.watch(), getClock()).scheduledPickupAt.value
@@ -110,46 +117,30 @@ export function RescheduleDialog({
   );
 }
 
-export function ReplaceProviderDialog({
-  appointment,
-  onClose,
-}: CorrectionProps) {
-  const { timeZone, scheduledPickupAt } = appointment;
-  const form = useApiForm({
-    defaultValues: { ...DEFAULT_DEADLINE_VALUES, reason: '' },
-    parse: values =>
-      combineResults({
-        ...parseDeadline(values, scheduledPickupAt, {
-          nowMs: getServerNow(),
-          timeZone,
-        }),
-        reason: parseReason(values.reason),
-      }),
-    submit: body => replaceProvider(appointment.id, body),
-    onSuccess: useOpenNewOffer(),
-  });
-
-  if (Date.parse(scheduledPickupAt) <= getServerNow()) {
-    return (
-      <RescheduleDialog
-        appointment={appointment}
-        onClose={onClose}
-        description={`The pickup time has passed, so a new provider needs a new time. ${REOFFER_EFFECT}`}
-      />
-    );
-  }
+export function RescheduleDialog(props: CorrectionProps) {
+  const { id, roundTrip } = props.appointment;
   return (
-    <FormProvider {...form}>
-      <FormDialog
-        title={`Replace ${appointment.providerCompanyName}?`}
-        description={REOFFER_EFFECT}
-        submitLabel="Send new offer"
-        form={form}
-        onClose={onClose}
-      >
-        <DeadlineFields pickupAt={scheduledPickupAt} timeZone={timeZone} />
-        <ReasonField form={form} name="reason" hint="The provider sees this." />
-      </FormDialog>
-    </FormProvider>
+    <ReofferDialog
+      {...props}
+      title="Reschedule"
+      recipients="every eligible provider"
+      isReturnEditable={roundTrip}
+      submit={body => rescheduleAppointment(id, body)}
+    />
+  );
+}
+
+export function ReplaceProviderDialog(props: CorrectionProps) {
+  const { id, providerCompanyName } = props.appointment;
+  return (
+    <ReofferDialog
+      {...props}
+      title={`Replace ${providerCompanyName}?`}
+      recipients="the other eligible providers"
+      isReturnEditable={false}
+      submit={({ scheduledPickupAt, bidDeadline, reason }) =>
+        replaceProvider(id, { scheduledPickupAt, bidDeadline, reason })
+      }
+    />
   );
 }
