@@ -2,9 +2,9 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Colors } from '../theme/colors';
 import { useTheme } from '../theme/theme';
-import { type TextVariant, typography } from '../theme/tokens';
+import { MAX_FONT_SCALE, type TextVariant, typography } from '../theme/tokens';
 
-/** Text follows the system text size up to 200%, and never exceeds this size in points. */
+/** The largest size in points that the system's text size setting can produce. */
 const MAX_SCALED_FONT_SIZE = 44;
 
 interface AppTextProps extends TextProps {
@@ -27,7 +27,10 @@ export function AppText({
   const font = typography[variant];
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(2, MAX_SCALED_FONT_SIZE / font.fontSize)}
+      maxFontSizeMultiplier={Math.min(
+        MAX_FONT_SCALE,
+        MAX_SCALED_FONT_SIZE / font.fontSize,
+      )}
       style={[
         styles.text,
         font,

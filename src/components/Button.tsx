@@ -70,6 +70,7 @@ export function Button({
         variant={isLarge && fill ? 'action' : 'bodyStrong'}
         color={color}
         isCentered
+        maxFontSizeMultiplier={1.5}
       >
         {label}
       </AppText>

@@ -10,7 +10,7 @@ import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Sheet } from './Sheet';
 
-interface ConfirmSheetProps extends PropsWithChildren {
+export interface ConfirmSheetProps extends PropsWithChildren {
   icon: IconName;
   /** `danger` also makes the action a destructive button. */
   tone?: Tone;
@@ -33,34 +33,33 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
+  const actions = (
+    <>
+      <Button variant={tone === 'danger' ? 'danger' : 'primary'} {...action} />
+      {secondaryAction !== null && (
+        <Button
+          variant="text"
+          label={t('common.cancel')}
+          onPress={onClose}
+          {...secondaryAction}
+        />
+      )}
+    </>
+  );
   return (
-    <Sheet label={title} onClose={onClose}>
+    <Sheet label={title} actions={actions} onClose={onClose}>
       <IconBadge icon={icon} tone={tone} size={56} />
-      <View style={styles.group}>
+      <View style={styles.text}>
         <AppText variant="figure" role="heading">
           {title}
         </AppText>
         <AppText color="textSecondary">{message}</AppText>
       </View>
       {children}
-      <View style={styles.group}>
-        <Button
-          variant={tone === 'danger' ? 'danger' : 'primary'}
-          {...action}
-        />
-        {secondaryAction !== null && (
-          <Button
-            variant="text"
-            label={t('common.cancel')}
-            onPress={onClose}
-            {...secondaryAction}
-          />
-        )}
-      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm },
+  text: { gap: spacing.sm },
 });

@@ -6,6 +6,7 @@ import {
   formatRideLength,
   formatSessionLength,
 } from '../i18n/appointmentFormats';
+import { formatDuration, joinParts } from '../i18n/quantityFormats';
 import { type AppointmentFacts, hasRide } from '../utils/appointment';
 import { MOBILITY_ICONS, SERVICE_ICONS } from './appearances';
 import { Chip, ChipRow } from './Chip';
@@ -19,28 +20,37 @@ interface FactChipsProps {
 export function FactChips({ facts, isComplete }: FactChipsProps) {
   const { t } = useTranslation();
   const { distanceUnit } = useSettings();
-  const { serviceType, mobility, languageCode, roundTrip } = facts;
+  const { serviceType, mobility, languageCode, sessionDurationMin, roundTrip } =
+    facts;
   const isRide = hasRide(facts);
+  // In the complete set, the ride's own chips already say that the job is a transport.
+  const showsService = !isComplete || serviceType !== 'transport';
   const rideLength = isComplete && formatRideLength(t, facts, distanceUnit);
-  const sessionLength = (isComplete || isRide) && formatSessionLength(t, facts);
+  const interpreting = joinParts(
+    languageCode !== null && formatLanguage(t, languageCode),
+    sessionDurationMin !== null &&
+      (isComplete
+        ? formatSessionLength(t, facts)
+        : isRide && formatDuration(t, sessionDurationMin)),
+  );
 
   return (
     <ChipRow>
-      <Chip
-        tone="primary"
-        icon={SERVICE_ICONS[serviceType]}
-        label={t(`services.${serviceType}`)}
-      />
+      {showsService && (
+        <Chip
+          tone="primary"
+          icon={SERVICE_ICONS[serviceType]}
+          label={t(`services.${serviceType}`)}
+        />
+      )}
       {isRide && (isComplete || mobility !== 'ambulatory') && (
         <Chip
+          tone={showsService ? 'neutral' : 'primary'}
           icon={MOBILITY_ICONS[mobility]}
           label={t(`mobility.${mobility}`)}
         />
       )}
-      {languageCode !== null && (
-        <Chip label={formatLanguage(t, languageCode)} />
-      )}
-      {sessionLength ? <Chip label={sessionLength} /> : null}
+      {interpreting !== '' && <Chip label={interpreting} />}
       {isRide && roundTrip && (
         <Chip icon="swap-horizontal" label={t('appointment.roundTrip')} />
       )}

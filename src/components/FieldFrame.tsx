@@ -29,7 +29,7 @@ export function FieldFrame({
       <View
         style={[
           styles.frame,
-          isFocused && styles.focused,
+          isFocused && !isReadOnly && styles.focused,
           isReadOnly && styles.readOnly,
           error !== undefined && styles.invalid,
         ]}

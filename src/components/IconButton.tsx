@@ -49,6 +49,8 @@ const useStyles = createStylesHook(colors => ({
   floating: {
     width: 48,
     height: 48,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

@@ -33,7 +33,7 @@ export function MessageState({
           {message}
         </AppText>
       </View>
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </View>
   );
 }
@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  action: { minWidth: 200, maxWidth: '100%' },
   text: { gap: spacing.sm, maxWidth: '100%' },
 });

@@ -7,9 +7,17 @@ import { CountdownChip } from './CountdownChip';
 /** The countdown while the offer is open, otherwise how it ended. */
 export function OfferStateChip({ offer }: { offer: OfferSummary }) {
   const { t } = useTranslation();
-  return offer.status === 'offered' ? (
-    <CountdownChip deadline={offer.bidDeadline} />
-  ) : (
-    <Chip label={t(`offer.statuses.${offer.status}`)} />
+  if (offer.status === 'offered') {
+    return <CountdownChip deadline={offer.bidDeadline} />;
+  }
+  // "Awarded" would read as the provider's own win.
+  const isAwardedToOther =
+    offer.status === 'awarded' && offer.bidStatus !== 'won';
+  return (
+    <Chip
+      label={t(
+        isAwardedToOther ? 'offer.closed' : `offer.statuses.${offer.status}`,
+      )}
+    />
   );
 }

@@ -14,10 +14,12 @@ export function PageHeading({ title, subtitle, children }: PageHeadingProps) {
   return (
     <View style={styles.heading}>
       <View style={styles.text}>
-        <AppText variant="heading" role="heading">
+        <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
-        <AppText color="textSecondary">{subtitle}</AppText>
+        <AppText color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {subtitle}
+        </AppText>
       </View>
       {children}
     </View>
@@ -31,8 +33,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingLeft: spacing.gutter,
     paddingRight: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
 });

@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook } from '../theme/theme';
-import { radius, spacing } from '../theme/tokens';
+import { MAX_FONT_SCALE, radius, spacing, typography } from '../theme/tokens';
 import type { AddressLines } from '../utils/address';
 import { AppText } from './AppText';
+
+const MARKER_SIZE = 12;
 
 interface RouteStopsProps {
   pickup: AddressLines;
@@ -27,11 +29,17 @@ function StopText({ title, subtitle }: AddressLines) {
 /** The pickup beside a ring and the destination beside a square, as on the map. */
 export function RouteStops({ pickup, destination }: RouteStopsProps) {
   const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const firstLineHeight = typography.bodyMedium.lineHeight * fontScale;
+  const marker = [
+    styles.marker,
+    { marginTop: (firstLineHeight - MARKER_SIZE) / 2 },
+  ];
   return (
     <View>
       <View style={styles.stop}>
         <View style={styles.rail}>
-          <View style={[styles.marker, styles.ring]} />
+          <View style={[marker, styles.ring]} />
           {destination && <View style={styles.connector} />}
         </View>
         <View style={[styles.text, destination && styles.textAbove]}>
@@ -40,7 +48,7 @@ export function RouteStops({ pickup, destination }: RouteStopsProps) {
       </View>
       {destination && (
         <View style={styles.stop}>
-          <View style={[styles.marker, styles.square]} />
+          <View style={[marker, styles.square]} />
           <View style={styles.text}>
             <StopText {...destination} />
           </View>
@@ -53,7 +61,7 @@ export function RouteStops({ pickup, destination }: RouteStopsProps) {
 const useStyles = createStylesHook(colors => ({
   stop: { flexDirection: 'row', gap: spacing.md },
   rail: { alignItems: 'center' },
-  marker: { width: 12, height: 12, marginTop: 5 },
+  marker: { width: MARKER_SIZE, height: MARKER_SIZE },
   ring: {
     borderWidth: 3,
     borderRadius: radius.pill,

@@ -36,6 +36,7 @@ export function Segments<Value extends string>({
               color={isSelected ? 'primary' : 'textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
             >
               {getLabel(value)}
             </AppText>
@@ -49,6 +50,7 @@ export function Segments<Value extends string>({
 const useStyles = createStylesHook(colors => ({
   segments: {
     flexDirection: 'row',
+    marginTop: -spacing.sm,
     marginHorizontal: spacing.gutter,
     borderBottomWidth: 1,
     borderColor: colors.border,

@@ -79,12 +79,17 @@ export function SelectField({
         picker
       )}
       {isSheetOpen && (
-        <Sheet label={label} onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          label={label}
+          actions={
+            <Button
+              label={t('common.done')}
+              onPress={() => setIsSheetOpen(false)}
+            />
+          }
+          onClose={() => setIsSheetOpen(false)}
+        >
           {picker}
-          <Button
-            label={t('common.done')}
-            onPress={() => setIsSheetOpen(false)}
-          />
         </Sheet>
       )}
     </FieldFrame>

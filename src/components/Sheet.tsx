@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,11 +8,13 @@ import { SlideIn } from './SlideIn';
 
 interface SheetProps extends PropsWithChildren {
   label: string;
+  /** Buttons that stay in view while `children` scroll. */
+  actions: ReactNode;
   onClose(): void;
 }
 
 /** A bottom sheet, open while mounted. The scrim and Android's back button close it. */
-export function Sheet({ label, onClose, children }: SheetProps) {
+export function Sheet({ label, actions, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -36,15 +38,17 @@ export function Sheet({ label, onClose, children }: SheetProps) {
           onAccessibilityEscape={onClose}
           style={styles.sheet}
         >
-          <ScrollView
-            bounces={false}
-            contentContainerStyle={[
-              styles.content,
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          <View
+            style={[
+              styles.actions,
               { paddingBottom: Math.max(insets.bottom, spacing.md) },
             ]}
           >
-            {children}
-          </ScrollView>
+            {actions}
+          </View>
         </SlideIn>
       </View>
     </Modal>
@@ -64,5 +68,11 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.lg,
     paddingHorizontal: spacing.gutter,
     paddingTop: 24,
+    paddingBottom: spacing.md,
+  },
+  actions: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
   },
 }));

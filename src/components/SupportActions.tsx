@@ -27,7 +27,7 @@ export function SupportActions({ destination }: { destination?: Coordinate }) {
         <View style={styles.action}>
           <Button
             variant="secondary"
-            icon="phone-outline"
+            icon="headset"
             label={t('common.callCoordinator')}
             onPress={launcher.callCoordinator}
           />

@@ -1,9 +1,9 @@
-import type { ReactNode, Ref } from 'react';
-import { useField } from 'react-final-form';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useField, useForm } from 'react-final-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { createStylesHook, useTheme } from '../theme/theme';
-import { fonts, spacing } from '../theme/tokens';
+import { fonts, MAX_FONT_SCALE, spacing } from '../theme/tokens';
 import { getVisibleError, keepText } from '../utils/formField';
 import { FieldFrame } from './FieldFrame';
 
@@ -14,7 +14,8 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
+  /** The field that the return key moves to. */
+  nextName?: string;
 }
 
 export function TextField({
@@ -23,12 +24,31 @@ export function TextField({
   hint,
   leading,
   trailing,
+  nextName,
   style,
   ...inputProps
 }: TextFieldProps) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const { input, meta } = useField<string>(name, { parse: keepText });
+  const form = useForm();
+  const inputRef = useRef<TextInput>(null);
+
+  // `form.focus(name)` only marks the field active; this moves the keyboard to it.
+  useEffect(() => {
+    if (meta.active) {
+      inputRef.current?.focus();
+    }
+  }, [meta.active]);
+
+  const chainProps: TextInputProps | undefined = nextName
+    ? {
+        enterKeyHint: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => form.focus(nextName),
+      }
+    : undefined;
+
   return (
     <FieldFrame
       label={label}
@@ -39,6 +59,7 @@ export function TextField({
     >
       {leading}
       <TextInput
+        ref={inputRef}
         aria-label={label}
         value={input.value}
         onChangeText={input.onChange}
@@ -47,8 +68,9 @@ export function TextField({
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, inputProps.multiline && styles.multiline, style]}
+        {...chainProps}
         {...inputProps}
       />
       {trailing}

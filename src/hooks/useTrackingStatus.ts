@@ -9,7 +9,9 @@ export function useTrackingStatus() {
   const status = useTripState(state => getTrackingStatus(state, isOnline));
   const label = useTripState(state =>
     status === 'offline'
-      ? t('tracking.offline', { count: selectPendingCount(state) })
+      ? t(isOnline ? 'tracking.notUploading' : 'tracking.offline', {
+          count: selectPendingCount(state),
+        })
       : t(`tracking.${status}`),
   );
   return { status, label };

@@ -16,6 +16,7 @@ function getAppointmentRouteId(route: { params: { appointmentId: string } }) {
 }
 
 export function ProviderNavigator() {
+  const sheetOptions = useStackOptions('slide_from_bottom');
   return (
     <>
       <Stack.Navigator screenOptions={useStackOptions()}>
@@ -36,7 +37,7 @@ export function ProviderNavigator() {
           component={LiveTripScreen}
           getId={getAppointmentRouteId}
           // A pan on the map must not dismiss the screen.
-          options={{ gestureEnabled: false }}
+          options={{ ...sheetOptions, gestureEnabled: false }}
         />
         <Stack.Screen
           name="InvoiceDetail"

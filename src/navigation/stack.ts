@@ -8,10 +8,13 @@ import type { StackParams } from './routes';
 
 export const Stack = createStackNavigator<StackParams>();
 
-export function useStackOptions(): StackNavigationOptions {
+/** Without `animation`, the platform's own transition applies. */
+export function useStackOptions(
+  animation?: StackNavigationOptions['animation'],
+): StackNavigationOptions {
   return {
     headerShown: false,
     cardStyle: { flex: 1 },
-    animation: useReducedMotion() ? 'none' : undefined,
+    animation: useReducedMotion() ? 'none' : animation,
   };
 }

@@ -4,6 +4,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 32 };
 export const radius = { control: 12, card: 16, sheet: 20, pill: 999 };
 export const touchTarget = { regular: 48, field: 52, trip: 60 };
 
+export const MAX_FONT_SCALE = 2;
 export const PRESSED_OPACITY = 0.7;
 export const TRANSITION_DURATION_MS = 200;
 export const SCRIM_COLOR = 'rgba(8, 12, 18, 0.55)';

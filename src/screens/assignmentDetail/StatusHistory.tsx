@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import { Timeline, type TimelineEntry } from '../../components/Timeline';
+import { useServices } from '../../hooks/useServices';
 import { useTripProgress } from '../../hooks/useTrip';
-import { formatDateTime } from '../../i18n/dateFormats';
+import { formatNearTime } from '../../i18n/dateFormats';
 import { isFinalStatus, type StepType } from '../../stores/localTrip';
 import type { Assignment } from '../../types/api';
 import { getJobKind } from '../../utils/appointment';
@@ -20,6 +21,7 @@ const STEP_TYPES: StepType[] = [
 /** What has happened, in time order, followed by the steps still to come. */
 export function StatusHistory({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const { status, getStepTime } = useTripProgress(assignment);
   const getStepLabel = (type: StepType) =>
     t(`trip.${getJobKind(assignment)}.steps.${type}`);
@@ -27,7 +29,7 @@ export function StatusHistory({ assignment }: { assignment: Assignment }) {
   function formatEventTime(isoTime: string) {
     const { scheduledPickupAt, zoneAbbreviations } = assignment;
     const zonedTime = toIsoTimeInZoneOf(Date.parse(isoTime), scheduledPickupAt);
-    return formatDateTime(t, zonedTime, zoneAbbreviations);
+    return formatNearTime(t, zonedTime, clock.getNowMs(), zoneAbbreviations);
   }
 
   const pastEntries = [

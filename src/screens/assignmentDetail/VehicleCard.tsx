@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { MenuRow } from '../../components/MenuRow';
 import { useClockValue, useHasPassed } from '../../hooks/useClockValue';
-import { formatVehicleName } from '../../i18n/appointmentFormats';
+import { formatVehicleWithPlate } from '../../i18n/appointmentFormats';
 import { formatNearTime } from '../../i18n/dateFormats';
-import { joinParts } from '../../i18n/quantityFormats';
 import type { AppointmentStatus, Assignment } from '../../types/api';
 import { ChangeVehicleSheet } from './ChangeVehicleSheet';
 
@@ -35,8 +34,8 @@ export function VehicleCard({ assignment, status }: VehicleCardProps) {
     <Card hasRows>
       <MenuRow
         icon="van-passenger"
-        title={formatVehicleName(t, vehicle)}
-        subtitle={joinParts(vehicle.plate, status === 'awarded' && limit)}
+        title={formatVehicleWithPlate(t, vehicle)}
+        subtitle={status === 'awarded' ? limit : undefined}
         onPress={canChange ? () => setIsChanging(true) : undefined}
       />
       {isChanging && (

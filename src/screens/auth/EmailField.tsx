@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
 
-import { TextField } from '../../components/TextField';
+import { TextField, type TextFieldProps } from '../../components/TextField';
 
-export function EmailField(props: TextInputProps) {
+export function EmailField(props: Partial<TextFieldProps>) {
   const { t } = useTranslation();
   return (
     <TextField

@@ -1,7 +1,5 @@
-import { useRef } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -10,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useChangePassword, usePublicRules } from '../../hooks/useSession';
 import type { RouteProps } from '../../navigation/routes';
+import { submitOrFocusError } from '../../utils/formField';
 import { AuthCard, AuthIntro } from './AuthCard';
 import { type NewPasswordValues, validateNewPassword } from './authValidation';
 
@@ -22,7 +21,6 @@ export function NewPasswordScreen({ route }: RouteProps<'NewPassword'>) {
   const { t } = useTranslation();
   const changePassword = useChangePassword(route.params);
   const minLength = usePublicRules().data?.passwordMinLength;
-  const repeatRef = useRef<TextInput>(null);
 
   return (
     <Screen title={t('auth.newPasswordTitle')}>
@@ -48,22 +46,19 @@ export function NewPasswordScreen({ route }: RouteProps<'NewPassword'>) {
                     : undefined
                 }
                 autoComplete="new-password"
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => repeatRef.current?.focus()}
+                nextName="repeatedPassword"
               />
               <PasswordField
-                ref={repeatRef}
                 name="repeatedPassword"
                 label={t('auth.repeatPassword')}
                 autoComplete="new-password"
                 enterKeyHint="go"
-                onSubmitEditing={form.submit}
+                onSubmitEditing={() => submitOrFocusError(form)}
               />
               <Button
                 label={t('auth.savePassword')}
                 isLoading={changePassword.isPending}
-                onPress={form.submit}
+                onPress={() => submitOrFocusError(form)}
               />
             </AuthCard>
           )}

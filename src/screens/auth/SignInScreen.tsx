@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { Form } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
@@ -14,6 +13,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { hasErrorCode } from '../../hooks/useErrorText';
 import { type Credentials, useSignIn } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
+import { submitOrFocusError } from '../../utils/formField';
 import { AuthCard } from './AuthCard';
 import { validateCredentials } from './authValidation';
 import { EmailField } from './EmailField';
@@ -25,7 +25,6 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const signIn = useSignIn();
-  const passwordRef = useRef<TextInput>(null);
 
   function submitCredentials({ email, password }: Credentials) {
     const credentials = { email: email.trim(), password };
@@ -60,24 +59,19 @@ export function SignInScreen() {
             <AuthCard>
               {signIn.isIdle && <SignOutNotice />}
               <ErrorNotice error={signIn.error} />
-              <EmailField
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => passwordRef.current?.focus()}
-              />
+              <EmailField nextName="password" />
               <PasswordField
-                ref={passwordRef}
                 name="password"
                 label={t('auth.password')}
                 autoComplete="current-password"
                 enterKeyHint="go"
-                onSubmitEditing={form.submit}
+                onSubmitEditing={() => submitOrFocusError(form)}
               />
               <View style={styles.actions}>
                 <Button
                   label={t('auth.signIn')}
                   isLoading={signIn.isPending}
-                  onPress={form.submit}
+                  onPress={() => submitOrFocusError(form)}
                 />
                 <Button
                   variant="text"

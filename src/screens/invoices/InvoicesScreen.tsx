@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Divider } from '../../components/Divider';
 import { MessageState } from '../../components/MessageState';
 import { PagedList } from '../../components/PagedList';
 import { PageHeading } from '../../components/PageHeading';
@@ -20,6 +21,7 @@ export function InvoicesScreen() {
         title={t('tabs.Invoices')}
         subtitle={t('invoices.subtitle')}
       />
+      <Divider />
       <PagedList
         testID="invoices-list"
         query={invoices}

@@ -38,5 +38,5 @@ export function FigurePair({ main, side }: { main: Figure; side?: Figure }) {
 
 const styles = StyleSheet.create({
   figure: { maxWidth: '100%' },
-  side: { flexGrow: 1, alignItems: 'flex-end', paddingBottom: 2 },
+  side: { alignItems: 'flex-end', paddingBottom: 2 },
 });

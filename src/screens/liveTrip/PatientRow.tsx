@@ -4,61 +4,56 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { InfoRow } from '../../components/InfoRow';
 import { Notice } from '../../components/Notice';
-import { formatPatientName } from '../../i18n/appointmentFormats';
+import {
+  formatLanguage,
+  formatPatientName,
+} from '../../i18n/appointmentFormats';
 import { formatTime } from '../../i18n/dateFormats';
 import { joinParts } from '../../i18n/quantityFormats';
-import type { Coordinate } from '../../types/geo';
-import { splitAddress } from '../../utils/address';
-import { getNextStop, hasRide } from '../../utils/appointment';
+import { hasRide } from '../../utils/appointment';
 import type { RunningTripProps } from './steps';
 
 interface PatientRowProps extends RunningTripProps {
-  onOpenDirections(destination: Coordinate): void;
+  onCallCoordinator(): void;
 }
 
-/** The patient and the next stop, with the coordinator's instructions until boarding. */
+/** The patient and their needs, with the scheduled time and instructions until boarding. */
 export function PatientRow({
   assignment,
   status,
-  onOpenDirections,
+  onCallCoordinator,
 }: PatientRowProps) {
   const { t } = useTranslation();
-  const { scheduledPickupAt, zoneAbbreviations, driverInstructions } =
-    assignment;
-  const isDestinationNext = status === 'at_pickup' && hasRide(assignment);
-  const stop = getNextStop(assignment, isDestinationNext ? 'on_board' : status);
+  const { scheduledPickupAt, zoneAbbreviations, languageCode } = assignment;
+  const time = formatTime(t, scheduledPickupAt, zoneAbbreviations);
   const isBeforeBoarding = status !== 'on_board';
 
   return (
     <>
       <InfoRow
         icon="account"
-        title={joinParts(
-          formatPatientName(t, assignment),
-          isBeforeBoarding &&
-            formatTime(t, scheduledPickupAt, zoneAbbreviations),
+        title={formatPatientName(t, assignment)}
+        subtitle={joinParts(
+          isBeforeBoarding && t('trip.scheduledFor', { time }),
+          hasRide(assignment) && t(`mobility.${assignment.mobility}`),
+          languageCode !== null && formatLanguage(t, languageCode),
         )}
-        subtitle={
-          isDestinationNext
-            ? t('trip.next', { address: splitAddress(stop.address).title })
-            : stop.address
-        }
         trailing={
-          <View style={styles.directions}>
+          <View style={styles.call}>
             <IconButton
               variant="tinted"
-              icon="directions"
-              label={t('common.directions')}
-              onPress={() => onOpenDirections(stop.coordinate)}
+              icon="headset"
+              label={t('common.callCoordinator')}
+              onPress={onCallCoordinator}
             />
           </View>
         }
       />
-      {isBeforeBoarding && driverInstructions ? (
+      {isBeforeBoarding && assignment.driverInstructions ? (
         <Notice
           tone="neutral"
           icon="note-text-outline"
-          message={driverInstructions}
+          message={assignment.driverInstructions}
         />
       ) : null}
     </>
@@ -66,5 +61,5 @@ export function PatientRow({
 }
 
 const styles = StyleSheet.create({
-  directions: { marginHorizontal: -6 },
+  call: { margin: -6 },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,9 +9,10 @@ import { Notice } from '../../components/Notice';
 import { RefusalNotice } from '../../components/RefusalNotice';
 import { useLauncher } from '../../hooks/useLauncher';
 import { createStylesHook } from '../../theme/theme';
-import { radius, shadows, spacing, touchTarget } from '../../theme/tokens';
+import { radius, shadows, spacing } from '../../theme/tokens';
 import { getRouteGeometry } from '../../utils/appointment';
 import { LocationNotice } from './LocationNotice';
+import { NextStopCard } from './NextStopCard';
 import { PatientRow } from './PatientRow';
 import { StepActions } from './StepActions';
 import { StepProgress } from './StepProgress';
@@ -29,26 +30,26 @@ export function RunningTrip(trip: RunningTripProps) {
   const insets = useSafeAreaInsets();
   const launcher = useLauncher();
   const geometry = useMemo(() => getRouteGeometry(assignment), [assignment]);
-  const controlsHeight = insets.top + touchTarget.trip;
+  const [overlayHeight, setOverlayHeight] = useState(0);
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.map, { minHeight: controlsHeight + radius.sheet }]}>
-        <TripMap {...trip} geometry={geometry} topInset={controlsHeight} />
-        <View style={[styles.controls, { top: insets.top }]}>
-          <IconButton
-            variant="floating"
-            icon="chevron-down"
-            label={t('trip.minimize')}
-            onPress={navigation.goBack}
-          />
-          <TrackingIndicator />
-          <IconButton
-            variant="floating"
-            icon="phone-outline"
-            label={t('common.callCoordinator')}
-            onPress={launcher.callCoordinator}
-          />
+      <View style={styles.map}>
+        <TripMap {...trip} geometry={geometry} topInset={overlayHeight} />
+        <View
+          onLayout={event => setOverlayHeight(event.nativeEvent.layout.height)}
+          style={[styles.overlay, { paddingTop: insets.top }]}
+        >
+          <View style={styles.controls}>
+            <IconButton
+              variant="floating"
+              icon="chevron-down"
+              label={t('trip.minimize')}
+              onPress={navigation.goBack}
+            />
+            <TrackingIndicator />
+          </View>
+          <NextStopCard {...trip} onOpenDirections={launcher.openDirections} />
         </View>
       </View>
       <View
@@ -65,7 +66,7 @@ export function RunningTrip(trip: RunningTripProps) {
             <Notice tone="warning" message={launcher.failureText} />
           )}
           <TripFigures {...trip} geometry={geometry} />
-          <PatientRow {...trip} onOpenDirections={launcher.openDirections} />
+          <PatientRow {...trip} onCallCoordinator={launcher.callCoordinator} />
         </ScrollView>
         <StepActions {...trip} />
       </View>
@@ -75,14 +76,17 @@ export function RunningTrip(trip: RunningTripProps) {
 
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  map: { flex: 1, marginBottom: -radius.sheet },
+  map: {
+    flexGrow: 1,
+    marginBottom: -radius.sheet,
+    paddingBottom: radius.sheet + spacing.md,
+  },
+  overlay: { paddingHorizontal: 6, pointerEvents: 'box-none' },
   controls: {
-    position: 'absolute',
-    left: 14,
-    right: 14,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    paddingRight: 6,
     pointerEvents: 'box-none',
   },
   panel: {

@@ -43,17 +43,14 @@ export function TravelFigures({
   return (
     <FigurePair
       main={{
-        label,
+        label: joinParts(label, formatDistance(distanceKm, distanceUnit)),
         value:
           durationMin === 0
             ? t('trip.arrivingNow')
             : formatDuration(t, durationMin),
       }}
       side={{
-        label: joinParts(
-          formatDistance(distanceKm, distanceUnit),
-          t(isLate ? 'trip.lateEta' : 'trip.eta'),
-        ),
+        label: t(isLate ? 'trip.lateEta' : 'trip.eta'),
         value: formatTime(t, eta, zoneAbbreviations),
         color: isLate ? 'warning' : 'text',
       }}

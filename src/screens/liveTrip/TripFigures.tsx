@@ -11,7 +11,7 @@ import {
   type RouteGeometry,
 } from '../../utils/appointment';
 import { formatUsd } from '../../utils/money';
-import { formatTimer, MINUTE_MS } from '../../utils/time';
+import { formatTimer } from '../../utils/time';
 import { type Figure, FigurePair } from './FigurePair';
 import type { RunningTripProps } from './steps';
 import { TravelFigures } from './TravelFigures';
@@ -22,13 +22,19 @@ function WaitingFigures({ assignment }: { assignment: FullAssignment }) {
   const { rules } = useProvider();
   const { getStepTime } = useTripProgress(assignment);
   const waitedMs = useElapsedMs(getStepTime('at_pickup'));
-  const freeTimeLeftMs = rules.freeWaitingMin * MINUTE_MS - waitedMs;
+  const feeCents = getWaitingFeeCents(waitedMs, rules);
   const side: Figure =
-    freeTimeLeftMs > 0
-      ? { label: t('trip.feeStartsIn'), value: formatTimer(freeTimeLeftMs) }
+    feeCents === 0
+      ? {
+          label: t('trip.feeAfter', { minutes: rules.freeWaitingMin }),
+          value: t('trip.feeRate', {
+            amount: formatUsd(rules.waitingFeeCentsPerMin),
+          }),
+          color: 'textSecondary',
+        }
       : {
           label: t('trip.waitingFee'),
-          value: `+${formatUsd(getWaitingFeeCents(waitedMs, rules))}`,
+          value: `+${formatUsd(feeCents)}`,
           color: 'success',
         };
   return (

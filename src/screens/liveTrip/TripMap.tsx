@@ -22,10 +22,14 @@ export function TripMap({
     position ?? geometry.pickup,
     ...(status === 'at_pickup' ? geometry.route : []),
   ];
+  // The server has no route to the pickup, so that leg is a dashed straight line.
+  const approach = status === 'en_route' &&
+    position && [position, geometry.pickup];
   return (
     <AppointmentMap
       {...geometry}
-      isRouteEstimated={assignment.isRouteEstimated}
+      route={approach || geometry.route}
+      isRouteEstimated={Boolean(approach) || assignment.isRouteEstimated}
       driver={position}
       focus={focus}
       insets={{ top: topInset, bottom: radius.sheet }}

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionDock } from '../../components/ActionDock';
 import { STATUS_APPEARANCES } from '../../components/appearances';
+import { AreaStops } from '../../components/AppointmentStops';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
+import { InfoRow } from '../../components/InfoRow';
 import { InvoiceLines } from '../../components/InvoiceLines';
 import { PendingUploadNotice } from '../../components/PendingUploadNotice';
 import { RefusalNotice } from '../../components/RefusalNotice';
@@ -18,46 +20,16 @@ import { SupportActions } from '../../components/SupportActions';
 import { STEP_COOLDOWN_MS } from '../../config/ui';
 import { useCooldown } from '../../hooks/useCooldown';
 import { useInvoice } from '../../hooks/useInvoices';
-import { useProvider } from '../../hooks/useServices';
 import { useTripProgress } from '../../hooks/useTrip';
+import { formatPatientName } from '../../i18n/appointmentFormats';
 import { spacing } from '../../theme/tokens';
 import type { Assignment } from '../../types/api';
-import { getJobKind, hasReturnRide } from '../../utils/appointment';
+import { hasReturnRide } from '../../utils/appointment';
+import { useResultText } from './useResultText';
 
 function IssuedInvoice({ invoiceId }: { invoiceId: string }) {
   const invoice = useInvoice(invoiceId).data;
   return invoice && <InvoiceLines title={invoice.number} invoice={invoice} />;
-}
-
-function useResultText(assignment: Assignment) {
-  const { t } = useTranslation();
-  const company = useProvider().clientCompany.name;
-  const { status, invoiceId } = useTripProgress(assignment);
-  const kind = getJobKind(assignment);
-  const invoiceMessage =
-    invoiceId === null
-      ? t('trip.invoicePending')
-      : t('trip.invoiceSubmitted', { company });
-
-  switch (status) {
-    case 'completed':
-      return { title: t(`trip.${kind}.completed`), message: invoiceMessage };
-    case 'no_show':
-      return {
-        title: t(`trip.${kind}.steps.no_show`),
-        message: invoiceMessage,
-      };
-    case 'cancelled':
-      return {
-        title: t(`trip.${kind}.cancelled`),
-        message: t('trip.cancelledMessage'),
-      };
-    default:
-      return {
-        title: t('trip.stoppedTitle'),
-        message: t('trip.stoppedMessage'),
-      };
-  }
 }
 
 /** Shown when the trip has ended, or when this phone has discarded its data. */
@@ -82,7 +54,16 @@ export function TripResult({ assignment }: { assignment: Assignment }) {
         </View>
         <RefusalNotice appointmentId={assignment.id} />
         {invoiceId === null ? (
-          <PendingUploadNotice appointmentId={assignment.id} />
+          <>
+            <Card>
+              <InfoRow
+                icon="account"
+                title={formatPatientName(t, assignment)}
+              />
+              <AreaStops facts={assignment} />
+            </Card>
+            <PendingUploadNotice appointmentId={assignment.id} />
+          </>
         ) : (
           <IssuedInvoice invoiceId={invoiceId} />
         )}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { type PropsWithChildren, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppointmentMap } from '../../components/AppointmentMap';
@@ -18,8 +18,11 @@ const MAP_HEIGHT_RATIO = 0.19;
 const CARD_OVERLAP = 16;
 const MAP_INSETS = { top: 0, bottom: CARD_OVERLAP };
 
-/** The route on a full-width map, under the card with the offer's facts. */
-export function OfferOverview({ offer }: { offer: FullOffer }) {
+/** The route on a full-width map, then `children`, then the offer's facts. The first card overlaps the map. */
+export function OfferOverview({
+  offer,
+  children,
+}: PropsWithChildren<{ offer: FullOffer }>) {
   const styles = useStyles();
   const height = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
   const mapProps = useMemo(() => {
@@ -28,7 +31,7 @@ export function OfferOverview({ offer }: { offer: FullOffer }) {
   }, [offer]);
 
   return (
-    <View>
+    <>
       <View style={[styles.map, { height }]}>
         <AppointmentMap
           {...mapProps}
@@ -36,6 +39,7 @@ export function OfferOverview({ offer }: { offer: FullOffer }) {
           insets={MAP_INSETS}
         />
       </View>
+      {children}
       <Card>
         <ScheduleHeader appointment={offer}>
           <OfferStateChip offer={offer} />
@@ -49,7 +53,7 @@ export function OfferOverview({ offer }: { offer: FullOffer }) {
           </>
         )}
       </Card>
-    </View>
+    </>
   );
 }
 
@@ -57,7 +61,7 @@ const useStyles = createStylesHook(colors => ({
   map: {
     marginTop: -spacing.lg,
     marginHorizontal: -spacing.gutter,
-    marginBottom: -CARD_OVERLAP,
+    marginBottom: -CARD_OVERLAP - spacing.md,
     overflow: 'hidden',
     backgroundColor: colors.neutralTint,
     // A drag on the map scrolls the page.

@@ -59,9 +59,10 @@ export function PlacedBid({ offer, bid, onEdit }: PlacedBidProps) {
   return (
     <>
       <ScrollBody>
-        <OfferOverview offer={offer} />
-        <BidSummary offer={offer} bid={bid} />
-        <OverlapNotice offer={offer} vehicleId={bid.vehicleId ?? ''} />
+        <OfferOverview offer={offer}>
+          <BidSummary offer={offer} bid={bid} />
+          <OverlapNotice offer={offer} vehicleId={bid.vehicleId ?? ''} />
+        </OfferOverview>
       </ScrollBody>
       {isClosed ? (
         <ActionDock>

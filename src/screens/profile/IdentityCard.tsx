@@ -21,6 +21,7 @@ export function IdentityCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const provider = useProvider();
+  const languageNames = provider.languages.map(code => formatLanguage(t, code));
   return (
     <Card>
       <View style={styles.identity}>
@@ -45,11 +46,14 @@ export function IdentityCard() {
             label={t(`services.${service}`)}
           />
         ))}
-        {provider.languages.map(code => (
-          <Chip key={code} label={formatLanguage(t, code)} />
-        ))}
       </ChipRow>
       <Divider />
+      {languageNames.length > 0 && (
+        <DetailRow
+          label={t('profile.languages')}
+          value={languageNames.join(', ')}
+        />
+      )}
       <DetailRow label={t('auth.email')} value={provider.email} />
       <DetailRow label={t('profile.phone')} value={provider.phone} />
       <AppText variant="caption" color="textSecondary">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
 import { MenuRow } from '../../components/MenuRow';
 import { PageHeading } from '../../components/PageHeading';
 import { Screen } from '../../components/Screen';
@@ -27,6 +28,7 @@ export function ProfileScreen() {
   return (
     <Screen>
       <PageHeading title={t('tabs.Profile')} subtitle={t('profile.subtitle')} />
+      <Divider />
       <ScrollBody contentContainerStyle={styles.content}>
         <IdentityCard />
         <Card hasRows>
@@ -63,5 +65,6 @@ export function ProfileScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  // The tab bar already clears the home bar.
+  content: { paddingBottom: spacing.lg },
 });

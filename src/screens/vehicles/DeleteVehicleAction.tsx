@@ -2,14 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import {
+  ConfirmSheet,
+  type ConfirmSheetProps,
+} from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { hasErrorCode } from '../../hooks/useErrorText';
 import { useIsOnline } from '../../hooks/useServices';
 import { useDeleteVehicle } from '../../hooks/useVehicles';
 import { formatVehicleWithPlate } from '../../i18n/appointmentFormats';
 import type { Vehicle } from '../../types/api';
-import { VehicleInUseSheet } from './VehicleInUseSheet';
+import { getInUseSheetProps } from './vehicleInUse';
 
 interface DeleteVehicleActionProps {
   vehicle: Vehicle;
@@ -31,6 +34,28 @@ export function DeleteVehicleAction({
     deletion.reset();
   }
 
+  // One sheet shows both states, because iOS cannot present a modal while it dismisses another.
+  const sheetProps: ConfirmSheetProps = isInUse
+    ? getInUseSheetProps(t, t('vehicle.inUseDelete'), {
+        vehicleId: vehicle.id,
+        onClose: closeSheet,
+      })
+    : {
+        icon: 'delete-outline',
+        tone: 'danger',
+        title: t('vehicle.deleteTitle'),
+        message: t('vehicle.deleteMessage', {
+          name: formatVehicleWithPlate(t, vehicle),
+        }),
+        action: {
+          label: t('vehicle.deleteConfirm'),
+          isLoading: deletion.isPending,
+          onPress: () => deletion.mutate(vehicle.id, { onSuccess: onDeleted }),
+        },
+        onClose: closeSheet,
+        children: <ErrorNotice error={deletion.error} />,
+      };
+
   return (
     <>
       <Button
@@ -40,32 +65,7 @@ export function DeleteVehicleAction({
         isDisabled={!isOnline}
         onPress={() => setIsOpen(true)}
       />
-      {isInUse && (
-        <VehicleInUseSheet
-          vehicleId={vehicle.id}
-          message={t('vehicle.inUseDelete')}
-          onClose={closeSheet}
-        />
-      )}
-      {isOpen && !isInUse && !deletion.isSuccess && (
-        <ConfirmSheet
-          icon="delete-outline"
-          tone="danger"
-          title={t('vehicle.deleteTitle')}
-          message={t('vehicle.deleteMessage', {
-            name: formatVehicleWithPlate(t, vehicle),
-          })}
-          action={{
-            label: t('vehicle.deleteConfirm'),
-            isLoading: deletion.isPending,
-            onPress: () =>
-              deletion.mutate(vehicle.id, { onSuccess: onDeleted }),
-          }}
-          onClose={closeSheet}
-        >
-          <ErrorNotice error={deletion.error} />
-        </ConfirmSheet>
-      )}
+      {isOpen && !deletion.isSuccess && <ConfirmSheet {...sheetProps} />}
     </>
   );
 }

@@ -1,13 +1,22 @@
-import { type RefObject, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInput, TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { MOBILITY_ICONS } from '../../components/appearances';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { TextField } from '../../components/TextField';
 import { ToggleRow } from '../../components/ToggleRow';
+import { spacing } from '../../theme/tokens';
+
+/** The narrowest column at the default text size, in points. */
+const MIN_COLUMN_WIDTH = 130;
 
 interface AccessToggleProps {
   name: 'wheelchairAccessible' | 'stretcherCapable';
@@ -27,52 +36,61 @@ function AccessToggle({ name, icon }: AccessToggleProps) {
   );
 }
 
-function getChainedProps(next: RefObject<TextInput | null>): TextInputProps {
-  return {
-    autoCapitalize: 'words',
-    autoComplete: 'off',
-    autoCorrect: false,
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => next.current?.focus(),
-  };
+/** Two fields side by side, or stacked on a narrow screen and with large text. */
+function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.pair}>
+      {children.map((field, index) => (
+        <View key={index} style={[styles.column, { flexBasis }]}>
+          {field}
+        </View>
+      ))}
+    </View>
+  );
 }
+
+const NAME_INPUT_PROPS: TextInputProps = {
+  autoCapitalize: 'words',
+  autoComplete: 'off',
+  autoCorrect: false,
+};
 
 export function VehicleFields() {
   const { t } = useTranslation();
-  const modelRef = useRef<TextInput>(null);
-  const colorRef = useRef<TextInput>(null);
-  const plateRef = useRef<TextInput>(null);
-  const capacityRef = useRef<TextInput>(null);
   return (
     <>
       <Card>
+        <FieldPair>
+          <TextField
+            name="make"
+            label={t('vehicle.make')}
+            nextName="model"
+            {...NAME_INPUT_PROPS}
+          />
+          <TextField
+            name="model"
+            label={t('vehicle.model')}
+            nextName="color"
+            {...NAME_INPUT_PROPS}
+          />
+        </FieldPair>
+        <FieldPair>
+          <TextField
+            name="color"
+            label={t('vehicle.color')}
+            nextName="plate"
+            {...NAME_INPUT_PROPS}
+          />
+          <TextField
+            name="plate"
+            label={t('vehicle.plate')}
+            nextName="capacity"
+            {...NAME_INPUT_PROPS}
+            autoCapitalize="characters"
+          />
+        </FieldPair>
         <TextField
-          name="make"
-          label={t('vehicle.make')}
-          {...getChainedProps(modelRef)}
-        />
-        <TextField
-          ref={modelRef}
-          name="model"
-          label={t('vehicle.model')}
-          {...getChainedProps(colorRef)}
-        />
-        <TextField
-          ref={colorRef}
-          name="color"
-          label={t('vehicle.color')}
-          {...getChainedProps(plateRef)}
-        />
-        <TextField
-          ref={plateRef}
-          name="plate"
-          label={t('vehicle.plate')}
-          {...getChainedProps(capacityRef)}
-          autoCapitalize="characters"
-        />
-        <TextField
-          ref={capacityRef}
           name="capacity"
           label={t('vehicle.capacity')}
           inputMode="numeric"
@@ -89,3 +107,8 @@ export function VehicleFields() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

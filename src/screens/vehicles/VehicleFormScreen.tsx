@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionDock } from '../../components/ActionDock';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Screen } from '../../components/Screen';
@@ -13,6 +14,7 @@ import { hasErrorCode } from '../../hooks/useErrorText';
 import { useIsOnline, useProvider } from '../../hooks/useServices';
 import { useSaveVehicle } from '../../hooks/useVehicles';
 import type { RouteProps } from '../../navigation/routes';
+import { submitOrFocusError } from '../../utils/formField';
 import { DeleteVehicleAction } from './DeleteVehicleAction';
 import { VehicleFields } from './VehicleFields';
 import {
@@ -21,7 +23,7 @@ import {
   validateVehicle,
   type VehicleFormValues,
 } from './vehicleFormRules';
-import { VehicleInUseSheet } from './VehicleInUseSheet';
+import { getInUseSheetProps } from './vehicleInUse';
 
 export function VehicleFormScreen({
   route,
@@ -72,7 +74,7 @@ export function VehicleFormScreen({
                 label={t('vehicle.save')}
                 isDisabled={!isOnline}
                 isLoading={save.isPending}
-                onPress={form.submit}
+                onPress={() => submitOrFocusError(form)}
               />
             </ActionDock>
             <DiscardGuard hasUnsavedInput={Boolean(dirty) && !isFinished} />
@@ -80,10 +82,11 @@ export function VehicleFormScreen({
         )}
       </Form>
       {vehicle && isInUse && (
-        <VehicleInUseSheet
-          vehicleId={vehicle.id}
-          message={t('vehicle.inUseEdit')}
-          onClose={save.reset}
+        <ConfirmSheet
+          {...getInUseSheetProps(t, t('vehicle.inUseEdit'), {
+            vehicleId: vehicle.id,
+            onClose: save.reset,
+          })}
         />
       )}
     </Screen>
