@@ -6,9 +6,9 @@ from functools import partial
 
 from tenderway.core.database import AppSession
 from tenderway.notifications.emails import send_next_email
+from tenderway.notifications.offer_digests import queue_offer_digests
 from tenderway.notifications.tasks import (
     issue_due_patient_notices,
-    queue_offer_digests,
     send_due_reminders,
 )
 from tenderway.runtime import Runtime

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, bindparam, exists, not_, select, union
+from sqlalchemy import ColumnElement, and_, any_, bindparam, exists, func, not_, select, union
 from sqlmodel import UTCDateTime, col
 
 from tenderway.board.schemas import AttentionReason
@@ -60,18 +60,14 @@ ATTENTION_CONDITIONS: dict[AttentionReason, ColumnElement[bool]] = {
 }
 
 # A superset of the appointments that need attention, found by index without reading history.
-IS_ATTENTION_CANDIDATE = col(Appointment.id).in_(
-    union(
-        select(col(Appointment.id))
-        .where(
-            col(Appointment.status).in_(
-                (AppointmentStatus.OFFERED, *UNFINISHED_ASSIGNMENT_STATUSES)
-            )
-        )
-        .correlate(None),
-        select(col(Appointment.id))
-        .where(col(Appointment.has_unreviewed_late_steps))
-        .correlate(None),
-        IDS_AWAITING_PATIENT_CALL,
+CANDIDATE_IDS = union(
+    select(col(Appointment.id))
+    .where(
+        col(Appointment.status).in_((AppointmentStatus.OFFERED, *UNFINISHED_ASSIGNMENT_STATUSES))
     )
+    .correlate(None),
+    select(col(Appointment.id)).where(col(Appointment.has_unreviewed_late_steps)).correlate(None),
+    IDS_AWAITING_PATIENT_CALL,
 )
+# With IN, PostgreSQL prefers to walk the whole history in pickup order.
+IS_ATTENTION_CANDIDATE = col(Appointment.id) == any_(func.array(CANDIDATE_IDS.scalar_subquery()))

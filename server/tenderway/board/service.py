@@ -5,12 +5,12 @@ from datetime import date
 from sqlalchemy import ColumnElement, and_, func, or_, select, true
 from sqlmodel import col
 
+from tenderway.appointments.search import match_appointment_words
 from tenderway.board.attention import ATTENTION_CONDITIONS, IS_ATTENTION_CANDIDATE, IS_LIVE_BID
 from tenderway.board.schemas import AttentionReason, BoardAppointment, BoardCounts, BoardFilter
 from tenderway.core.database import AppSession, RowDict, list_schema_columns
 from tenderway.core.pagination import Page, PagedStatement, PageRequest
 from tenderway.core.principals import CurrentStaff
-from tenderway.core.search import match_words
 from tenderway.core.time_zones import convert_to_zone, get_day_bounds
 from tenderway.models import Appointment, Bid, ClientCompany, Provider
 from tenderway.models.enums import AppointmentStatus
@@ -85,17 +85,7 @@ def _build_conditions(
 ) -> list[ColumnElement[bool]]:
     conditions = [
         col(Appointment.client_company_id) == staff.company_id,
-        match_words(
-            board_filter.query,
-            col(Appointment.patient_first_name),
-            col(Appointment.patient_last_initial) + ".",
-            col(Appointment.claim_number),
-            col(Appointment.pickup_address),
-            col(Appointment.pickup_area),
-            col(Appointment.dest_address),
-            col(Appointment.dest_area),
-            col(Provider.company_name),
-        ),
+        match_appointment_words(board_filter.query),
     ]
     if board_filter.day:
         conditions.append(_is_on_day(session, staff, board_filter.day))

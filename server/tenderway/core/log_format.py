@@ -31,6 +31,7 @@ def configure_logging(level: int = logging.INFO) -> None:
     handler.setFormatter(RedactingFormatter(["levelname", "name", "message"], timestamp=True))
     handler.addFilter(add_request_id)
     logging.basicConfig(level=level, handlers=[handler], force=True)
+    logging.captureWarnings(True)
     # httpx logs request URLs, which hold coordinates and addresses.
     logging.getLogger("httpx").setLevel(logging.WARNING)
     # Celery logs three lines for each periodic task, and quotes a failed task's exception.

@@ -33,6 +33,7 @@ def submit_invoice(session: AppSession, appointment: Appointment, lines: list[In
         submitted_at=session.now,
     )
     session.add(invoice)
+    appointment.invoice_number = invoice.number
     _announce_invoice(session, invoice)
 
 

@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import col
 
+from tenderway.appointments.search import match_appointment_words
 from tenderway.core.database import AppSession
 from tenderway.core.errors import ErrorCode, InvalidInputError, NotFoundError
 from tenderway.core.pagination import Page, PagedStatement, PageRequest
 from tenderway.core.principals import CurrentStaff
-from tenderway.core.search import match_words
 from tenderway.core.time_zones import get_day_bounds
 from tenderway.invoices.queries import SELECT_SUMMARIES
 from tenderway.invoices.schemas import InvoiceFilter, StaffInvoice
@@ -64,14 +64,7 @@ def _build_conditions(
     time_zone = session.get_one(ClientCompany, staff.company_id).time_zone
     conditions = [
         col(Invoice.client_company_id) == staff.company_id,
-        match_words(
-            invoice_filter.query,
-            col(Invoice.number),
-            col(Provider.company_name),
-            col(Appointment.claim_number),
-            col(Appointment.patient_first_name),
-            col(Appointment.patient_last_initial) + ".",
-        ),
+        match_appointment_words(invoice_filter.query),
     ]
     if invoice_filter.status:
         conditions.append(col(Invoice.status) == invoice_filter.status)

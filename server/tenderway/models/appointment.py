@@ -1,11 +1,25 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, UniqueConstraint, text
+from sqlalchemy import (
+    CheckConstraint,
+    ForeignKeyConstraint,
+    Index,
+    UniqueConstraint,
+    literal_column,
+    text,
+)
 from sqlmodel import Field
 
 from tenderway.models.base import UuidTable, define_enum_type
 from tenderway.models.enums import AppointmentStatus, Mobility, ServiceType
+
+# Queries must use this exact expression for its trigram index to apply.
+SEARCH_TEXT_SQL = (
+    "(patient_first_name || ' ' || patient_last_initial || '. ' || coalesce(claim_number, '')"
+    " || ' ' || pickup_address || ' ' || pickup_area || ' ' || dest_address || ' ' || dest_area"
+    " || ' ' || coalesce(invoice_number, ''))"
+)
 
 
 class Appointment(UuidTable, table=True):
@@ -19,6 +33,12 @@ class Appointment(UuidTable, table=True):
         Index(None, "client_company_id", "scheduled_pickup_at", "id"),
         Index(None, "provider_id", "scheduled_pickup_at", "id"),
         Index(None, "provider_id", "status"),
+        Index(
+            "ix_appointments_search",
+            literal_column(SEARCH_TEXT_SQL).label("search_text"),
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_using="gin",
+        ),
         Index(
             "ix_appointments_unreviewed_late_steps",
             "client_company_id",
@@ -82,6 +102,8 @@ class Appointment(UuidTable, table=True):
     has_unreviewed_late_steps: bool = False
 
     ended_at: datetime | None = None
+    # A copy of the invoice's number, so that one index serves every search.
+    invoice_number: str | None = None
     cancel_reason: str | None = None
     replaces_appointment_id: UUID | None = Field(
         default=None, foreign_key="appointments.id", unique=True

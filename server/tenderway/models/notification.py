@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlmodel import Field, SQLModel
 
 from tenderway.models.base import UuidTable, define_enum_type
@@ -12,7 +12,10 @@ class Notification(SQLModel, table=True):
     """An inbox item. Recipients of one event share its `id`, so one broadcast serves them all."""
 
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "provider_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "provider_id", "created_at", "id"),
+        Index("ix_notifications_unread", "provider_id", postgresql_where=text("read_at IS NULL")),
+    )
 
     id: UUID = Field(primary_key=True)
     provider_id: UUID = Field(foreign_key="providers.id", primary_key=True)

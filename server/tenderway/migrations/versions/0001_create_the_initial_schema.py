@@ -7,8 +7,15 @@ from sqlalchemy.dialects import postgresql
 revision = "0001"
 down_revision = None
 
+SEARCH_INDEX_EXPRESSION = (
+    "(patient_first_name || ' ' || patient_last_initial || '. ' || coalesce(claim_number, '')"
+    " || ' ' || pickup_address || ' ' || pickup_area || ' ' || dest_address || ' ' || dest_area"
+    " || ' ' || coalesce(invoice_number, '')) gin_trgm_ops"
+)
+
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "auth_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -447,6 +454,7 @@ def upgrade() -> None:
         sa.Column("is_tracking_gap_open", sa.Boolean(), nullable=False),
         sa.Column("has_unreviewed_late_steps", sa.Boolean(), nullable=False),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("invoice_number", sa.String(), nullable=True),
         sa.Column("cancel_reason", sa.String(), nullable=True),
         sa.Column("replaces_appointment_id", sa.Uuid(), nullable=True),
         sa.Column("excluded_provider_id", sa.Uuid(), nullable=True),
@@ -772,4 +780,16 @@ def upgrade() -> None:
     )
     op.create_foreign_key(
         op.f("fk_appointments_awarded_bid_id"), "appointments", "bids", ["awarded_bid_id"], ["id"]
+    )
+    op.create_index(
+        "ix_appointments_search",
+        "appointments",
+        [sa.text(SEARCH_INDEX_EXPRESSION)],
+        postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["provider_id"],
+        postgresql_where=sa.text("read_at IS NULL"),
     )
