@@ -1,24 +1,30 @@
-from sqlalchemy import ColumnElement, String, and_, any_, func, literal_column, or_, select, true
-from sqlmodel import col
+from uuid import UUID
 
-from tenderway.core.search import match_words
+from sqlalchemy import ColumnElement, String, and_, literal_column, or_, true
+from sqlmodel import col, select
+
+from tenderway.core.database import AppSession
 from tenderway.models import Appointment, Provider
 from tenderway.models.appointment import SEARCH_TEXT_SQL
 
 
-def match_appointment_words(query: str) -> ColumnElement[bool]:
+def match_appointment_words(
+    session: AppSession, company_id: UUID, query: str
+) -> ColumnElement[bool]:
     """Matches appointments with each word of `query` in their text or their provider's name."""
-    return and_(true(), *(_match_word(word) for word in query.split()))
+    words = query.split()
+    if not words:
+        return true()
+    # Names are matched here: with a subquery, PostgreSQL expects many hits and skips the index.
+    provider_names = session.exec(
+        select(Provider.id, Provider.company_name).where(Provider.client_company_id == company_id)
+    ).all()
 
+    def match_word(word: str) -> ColumnElement[bool]:
+        provider_ids = [id for id, name in provider_names if word.casefold() in name.casefold()]
+        return or_(
+            literal_column(SEARCH_TEXT_SQL, String).icontains(word, autoescape=True),
+            col(Appointment.provider_id).in_(provider_ids),
+        )
 
-def _match_word(word: str) -> ColumnElement[bool]:
-    provider_ids = (
-        select(col(Provider.id))
-        .where(match_words(word, col(Provider.company_name)))
-        .correlate(None)
-    )
-    # Both alternatives test a column of appointments, so that their indexes can be combined.
-    return or_(
-        literal_column(SEARCH_TEXT_SQL, String).icontains(word, autoescape=True),
-        col(Appointment.provider_id) == any_(func.array(provider_ids.scalar_subquery())),
-    )
+    return and_(*map(match_word, words))

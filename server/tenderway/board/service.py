@@ -85,7 +85,7 @@ def _build_conditions(
 ) -> list[ColumnElement[bool]]:
     conditions = [
         col(Appointment.client_company_id) == staff.company_id,
-        match_appointment_words(board_filter.query),
+        match_appointment_words(session, staff.company_id, board_filter.query),
     ]
     if board_filter.day:
         conditions.append(_is_on_day(session, staff, board_filter.day))

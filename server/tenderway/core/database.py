@@ -28,7 +28,11 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
         max_overflow=0,
         # Bound parameters hold patient data, which must stay out of logged exceptions.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_S},
+        # psycopg parses UTC timestamps fastest, and JIT compilation only delays short queries.
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_S,
+            "options": "-c timezone=UTC -c jit=off",
+        },
     )
 
 

@@ -64,7 +64,7 @@ def _build_conditions(
     time_zone = session.get_one(ClientCompany, staff.company_id).time_zone
     conditions = [
         col(Invoice.client_company_id) == staff.company_id,
-        match_appointment_words(invoice_filter.query),
+        match_appointment_words(session, staff.company_id, invoice_filter.query),
     ]
     if invoice_filter.status:
         conditions.append(col(Invoice.status) == invoice_filter.status)
