@@ -54,6 +54,30 @@ test('the correction lasts through a restart', async () => {
   expect((await restart()).getNowMs()).toBe(Date.now());
 });
 
+test.each([-HOUR_MS, HOUR_MS])(
+  'a clock changed by %d ms while the app is closed has no effect',
+  async wallErrorMs => {
+    const { clock, deviceClock, restart } = createClock();
+    jest.advanceTimersByTime(2 * HOUR_MS);
+    clock.createTimestamp();
+
+    jest.advanceTimersByTime(MINUTE_MS);
+    deviceClock.wallErrorMs = wallErrorMs;
+
+    expect((await restart()).getNowMs()).toBe(Date.now());
+  },
+);
+
+test('the correction lasts through a reboot', async () => {
+  const { clock, deviceClock, restart } = createClock(HOUR_MS);
+  clock.startMeasurement()(Date.now());
+
+  jest.advanceTimersByTime(MINUTE_MS);
+  deviceClock.reboot();
+
+  expect((await restart()).getNowMs()).toBe(Date.now());
+});
+
 test('timestamps taken in the same millisecond differ', () => {
   const { clock } = createClock();
 

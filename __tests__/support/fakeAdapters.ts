@@ -34,10 +34,14 @@ class FakeLifecycle extends FakeFlag {
 class FakeClock {
   /** How far the user has set the phone's clock from the true time. */
   wallErrorMs = 0;
-  private readonly originMs = Date.now();
+  private bootTimeMs = Date.now();
 
   getWallTimeMs = () => Date.now() + this.wallErrorMs;
-  getMonotonicTimeMs = () => Date.now() - this.originMs;
+  getMonotonicTimeMs = () => Date.now() - this.bootTimeMs;
+
+  reboot(): void {
+    this.bootTimeMs = Date.now();
+  }
 }
 
 class FakeTokenStorage {

@@ -10,8 +10,7 @@ import type { DeviceStore, Launch } from '../device/deviceStore';
 export function createClock(device: DeviceStore): DeviceClock {
   return {
     getWallTimeMs: () => Date.now() + device.getState().clockOffsetMs,
-    getMonotonicTimeMs: () =>
-      performance.now() + device.getState().clockOffsetMs,
+    getMonotonicTimeMs: () => Date.now() + device.getState().clockOffsetMs,
   };
 }
 

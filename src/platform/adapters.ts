@@ -25,7 +25,7 @@ export interface KeyValueStorage {
 export interface DeviceClock {
   /** The phone's wall clock in epoch milliseconds. The user can change it. */
   getWallTimeMs(): number;
-  /** Milliseconds since an arbitrary origin, unaffected by wall clock changes. */
+  /** Milliseconds since the phone booted, unaffected by wall clock changes. */
   getMonotonicTimeMs(): number;
 }
 

@@ -7,15 +7,17 @@ const STORAGE_KEY = 'clock/v1';
 /** The server drops points that are further than this in the future. */
 const MAX_TIMESTAMP_LEAD_MS = 120_000;
 
+/** Readings of the three clocks, taken at one instant. */
 interface StoredClock {
-  /** Server time minus the phone's wall time. */
-  wallOffsetMs: number;
+  serverTimeMs: number;
+  wallTimeMs: number;
+  monotonicTimeMs: number;
   latestTimestampMs: number;
 }
 
 /**
  * The server's time, as well as the phone can know it. It advances with the
- * monotonic clock, so changing the phone's clock has no effect while the app runs.
+ * monotonic clock, so changing the phone's clock has no effect until it reboots.
  */
 export class ServerClock {
   private monotonicOffsetMs = 0;
@@ -32,7 +34,7 @@ export class ServerClock {
   async load(): Promise<void> {
     const stored = await readJson<StoredClock>(this.storage, STORAGE_KEY);
     if (stored) {
-      const nowMs = this.deviceClock.getWallTimeMs() + stored.wallOffsetMs;
+      const nowMs = stored.serverTimeMs + this.getElapsedMsSince(stored);
       this.latestTimestampMs = stored.latestTimestampMs;
       this.setNow(Math.max(nowMs, stored.latestTimestampMs));
     }
@@ -76,13 +78,27 @@ export class ServerClock {
     };
   }
 
+  /** The monotonic clock outlasts the app's process but restarts at a reboot. */
+  private getElapsedMsSince(stored: StoredClock): number {
+    const wallTimeMs = this.deviceClock.getWallTimeMs();
+    const uptimeMs = this.deviceClock.getMonotonicTimeMs();
+    const bootTimeMs = wallTimeMs - uptimeMs;
+    const hasRebooted =
+      uptimeMs < stored.monotonicTimeMs || bootTimeMs > stored.wallTimeMs;
+    return hasRebooted
+      ? wallTimeMs - stored.wallTimeMs
+      : uptimeMs - stored.monotonicTimeMs;
+  }
+
   private setNow(nowMs: number): void {
     this.monotonicOffsetMs = nowMs - this.deviceClock.getMonotonicTimeMs();
   }
 
   private save(): void {
     const stored: StoredClock = {
-      wallOffsetMs: this.getNowMs() - this.deviceClock.getWallTimeMs(),
+      serverTimeMs: this.getNowMs(),
+      wallTimeMs: this.deviceClock.getWallTimeMs(),
+      monotonicTimeMs: this.deviceClock.getMonotonicTimeMs(),
       latestTimestampMs: this.latestTimestampMs,
     };
     runInBackground(writeJson(this.storage, STORAGE_KEY, stored));
