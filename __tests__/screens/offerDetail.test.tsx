@@ -17,6 +17,7 @@ import {
   getButton,
   pressButton,
   pressCard,
+  pressTab,
   renderApp,
   waitSeconds,
 } from './renderApp';
@@ -145,4 +146,22 @@ test('leaving with a typed amount asks before discarding it', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a lost bid leads back to the open offers', async () => {
+  const bid = buildBid({ status: 'lost' });
+  const offer = buildOffer({ status: 'awarded', bidStatus: 'lost', bid });
+  const server = createFakeServer();
+  server.on('GET /bids', () => buildPage([{ ...bid, offer }]));
+  server.on(`GET /offers/${APPOINTMENT_ID}`, () => ({
+    ...offer,
+    visibility: 'redacted',
+  }));
+  await renderApp({ server });
+  await pressTab('My bids');
+  await pressCard(`offer-${APPOINTMENT_ID}`);
+
+  await pressButton('See open offers');
+
+  expect(screen.getByRole('tab', { name: 'Open' })).toBeSelected();
 });

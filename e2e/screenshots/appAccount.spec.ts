@@ -92,6 +92,9 @@ test('invoices', async ({ app, page, preview, capture }) => {
 
 test('empty states', async ({ app, preview, capture }) => {
   await preview.signIn('newProvider');
+  await app.tap(/^Notifications/);
+  await capture('inbox-empty');
+  await app.tap('Back');
   await app.getTab('My bids').click();
   await capture('bids-empty');
   await app.getTab('Assignments').click();

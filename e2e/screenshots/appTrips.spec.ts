@@ -166,3 +166,52 @@ test('interpreting job', async ({
   await preview.advanceClock(12 * 60);
   await capture('trip-session');
 });
+
+test('no-show', async ({
+  app,
+  preview,
+  runningTripId,
+  createAssignment,
+  capture,
+}) => {
+  const nextAssignment = await createAssignment({ pickupInMinutes: 50 });
+  await app.tap('Dismiss');
+  await app.tap('Minimize trip');
+  await app.tap('Back');
+  await app.openAssignment(nextAssignment.id);
+  await app.tap('Start trip');
+  await capture('another-trip-running');
+  await app.tapInDialog('Open the running job');
+
+  await preview.driveTo('pickup');
+  await app.recordStep('Arrived at pickup');
+  await preview.advanceClock(16 * 60);
+  await app.tap('Report no-show');
+  await app.tapInDialog('Confirm no-show');
+  await expect(app.getButton('View invoice')).toBeVisible();
+  await capture('trip-no-show');
+  await app.tap('Done');
+  await app.getTab('Past').click();
+  await app.openAssignment(runningTripId);
+  await capture('assignment-no-show');
+});
+
+test('replacement phone', async ({
+  app,
+  preview,
+  createAssignment,
+  createProviderApi,
+  capture,
+}) => {
+  const { id } = await createAssignment();
+  await createProviderApi('provider').post(`/assignments/${id}/events`, {
+    type: 'en_route',
+    at: new Date().toISOString(),
+  });
+  await preview.signIn();
+  await app.getTab('Assignments').click();
+  await app.getTab('Today').click();
+  await capture('assignments-today');
+  await app.openAssignment(id);
+  await capture('assignment-resume');
+});

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../theme/theme';
-import { spacing } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 
 interface ActionDockProps extends PropsWithChildren {
@@ -23,7 +23,12 @@ export function ActionDock({ hint, children }: ActionDockProps) {
       ]}
     >
       {hint !== undefined && (
-        <AppText variant="caption" color="textSecondary" isCentered>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {hint}
         </AppText>
       )}

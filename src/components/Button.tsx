@@ -2,7 +2,12 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Colors } from '../theme/colors';
 import { useTheme } from '../theme/theme';
-import { radius, spacing, touchTarget } from '../theme/tokens';
+import {
+  COMPACT_FONT_SCALE,
+  radius,
+  spacing,
+  touchTarget,
+} from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -70,7 +75,7 @@ export function Button({
         variant={isLarge && fill ? 'action' : 'bodyStrong'}
         color={color}
         isCentered
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {label}
       </AppText>

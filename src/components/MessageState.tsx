@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   action: { minWidth: 200, maxWidth: '100%' },
-  text: { gap: spacing.sm, maxWidth: '100%' },
+  text: { gap: spacing.sm, width: '100%', maxWidth: 290 },
 });

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 
 interface PageHeadingProps extends PropsWithChildren {
@@ -14,10 +14,17 @@ export function PageHeading({ title, subtitle, children }: PageHeadingProps) {
   return (
     <View style={styles.heading}>
       <View style={styles.text}>
-        <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant="heading"
+          role="heading"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {title}
         </AppText>
-        <AppText color="textSecondary" maxFontSizeMultiplier={1.4}>
+        <AppText
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {subtitle}
         </AppText>
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../theme/theme';
-import { spacing, touchTarget } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, spacing, touchTarget } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -18,7 +18,13 @@ export function ScreenHeader({ title }: { title: string }) {
         label={t('common.back')}
         onPress={navigation.goBack}
       />
-      <AppText variant="action" role="heading" isCentered style={styles.title}>
+      <AppText
+        variant="action"
+        role="heading"
+        isCentered
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { createStylesHook } from '../theme/theme';
-import { spacing, touchTarget } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, spacing, touchTarget } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -36,7 +36,7 @@ export function Segments<Value extends string>({
               color={isSelected ? 'primary' : 'textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {getLabel(value)}
             </AppText>

@@ -44,7 +44,8 @@ export function SelectField({
 
   const picker = (
     <Picker
-      aria-label={label}
+      // The native pickers read this prop and ignore `aria-label`.
+      accessibilityLabel={label}
       prompt={label}
       enabled={!isReadOnly}
       selectedValue={value}

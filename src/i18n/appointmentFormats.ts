@@ -41,6 +41,17 @@ export function formatPatientName(
     : t('assignment.patientHidden');
 }
 
+/** "Wheelchair · Spanish" */
+export function formatPatientNeeds(
+  t: TFunction,
+  facts: AppointmentFacts,
+): string {
+  return joinParts(
+    hasRide(facts) && t(`mobility.${facts.mobility}`),
+    facts.languageCode !== null && formatLanguage(t, facts.languageCode),
+  );
+}
+
 export function formatVehicleName(t: TFunction, vehicle: Vehicle): string {
   const { color, make, model } = vehicle;
   return t('vehicles.name', { color, make, model });

@@ -41,7 +41,7 @@ export function formatDate(t: TFunction, isoTime: string): string {
 }
 
 /** "Tue Jan 12" */
-export function formatDay(t: TFunction, isoTime: string): string {
+function formatDay(t: TFunction, isoTime: string): string {
   const parts = getDateParts(t, isoTime);
   return `${parts.weekday} ${t('date.monthDay', parts)}`;
 }

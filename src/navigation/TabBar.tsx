@@ -6,7 +6,7 @@ import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { createStylesHook } from '../theme/theme';
-import { touchTarget } from '../theme/tokens';
+import { FIXED_FONT_SCALE, touchTarget } from '../theme/tokens';
 import { isKeyOf } from '../utils/isKeyOf';
 import type { TabParams } from './routes';
 import { TripBar } from './TripBar';
@@ -25,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   function selectTab(key: string, name: string) {
     // Lists listen for this event to scroll to the top.
     navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    navigation.navigate(name);
+    navigation.navigate(name, undefined, { merge: true });
   }
 
   return (
@@ -56,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                   variant="tab"
                   color={color}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={FIXED_FONT_SCALE}
                 >
                   {t(`tabs.${name}`)}
                 </AppText>

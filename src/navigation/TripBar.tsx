@@ -14,7 +14,7 @@ import { joinParts } from '../i18n/quantityFormats';
 import type { LocalTrip } from '../stores/localTrip';
 import { selectActiveTrip } from '../stores/tripStore';
 import { useTheme } from '../theme/theme';
-import { spacing, touchTarget } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, spacing, touchTarget } from '../theme/tokens';
 
 interface BarProps {
   testID: string;
@@ -37,14 +37,14 @@ function Bar({ fill, icon, title, subtitle, ...touchableProps }: BarProps) {
         <AppText
           variant="bodyStrong"
           color="onPrimary"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {title}
         </AppText>
         <AppText
           variant="caption"
           color="onPrimary"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {subtitle}
         </AppText>

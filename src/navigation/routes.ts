@@ -5,7 +5,7 @@ import type { Credentials } from '../hooks/useSession';
 import type { Vehicle } from '../types/api';
 
 export type TabParams = {
-  Offers: undefined;
+  Offers: { segment: 'open' | 'myBids' } | undefined;
   Assignments: undefined;
   Invoices: undefined;
   Profile: undefined;

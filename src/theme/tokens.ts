@@ -4,7 +4,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 32 };
 export const radius = { control: 12, card: 16, sheet: 20, pill: 999 };
 export const touchTarget = { regular: 48, field: 52, trip: 60 };
 
+/** Content follows the system text size up to 200%. */
 export const MAX_FONT_SCALE = 2;
+/** Text that does not scroll away (headers, bars, buttons) grows less, to leave room for content. */
+export const COMPACT_FONT_SCALE = 1.35;
+/** The limit for text in a box of fixed size, such as a tab or a badge. */
+export const FIXED_FONT_SCALE = 1.2;
+
 export const PRESSED_OPACITY = 0.7;
 export const TRANSITION_DURATION_MS = 200;
 export const SCRIM_COLOR = 'rgba(8, 12, 18, 0.55)';

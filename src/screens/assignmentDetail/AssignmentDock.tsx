@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ActionDock } from '../../components/ActionDock';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useClockValue, useHasPassed } from '../../hooks/useClockValue';
+import { useHasPassed } from '../../hooks/useClockValue';
+import { useNearTime } from '../../hooks/useNearTime';
 import { useTripProgress } from '../../hooks/useTrip';
 import { useTripStart } from '../../hooks/useTripStart';
-import { formatNearTime } from '../../i18n/dateFormats';
 import { isFinalStatus, isRunningStatus } from '../../stores/localTrip';
 import type { Assignment } from '../../types/api';
 import { getJobKind } from '../../utils/appointment';
@@ -19,9 +19,7 @@ export function AssignmentDock({ assignment }: { assignment: Assignment }) {
   const { status, isOnThisPhone, invoiceId } = useTripProgress(assignment);
   const { tripStartAllowedAt, zoneAbbreviations } = assignment;
   const isStartOpen = useHasPassed(tripStartAllowedAt);
-  const time = useClockValue(nowMs =>
-    formatNearTime(t, tripStartAllowedAt, nowMs, zoneAbbreviations),
-  );
+  const time = useNearTime(tripStartAllowedAt, zoneAbbreviations);
   const openTrip = () =>
     navigation.navigate('LiveTrip', { appointmentId: assignment.id });
   const start = useTripStart(assignment, openTrip);

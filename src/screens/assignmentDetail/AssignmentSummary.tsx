@@ -2,16 +2,22 @@ import { useTranslation } from 'react-i18next';
 
 import { AddressStops, AreaStops } from '../../components/AppointmentStops';
 import { AppText } from '../../components/AppText';
+import { AssignmentAmount } from '../../components/AssignmentAmount';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { FactChips } from '../../components/FactChips';
 import { InfoRow } from '../../components/InfoRow';
 import { ScheduleHeader } from '../../components/ScheduleHeader';
-import { SplitRow } from '../../components/SplitRow';
 import { StatusChip } from '../../components/StatusChip';
-import { formatPatientName } from '../../i18n/appointmentFormats';
+import { useSettings } from '../../hooks/useServices';
+import {
+  formatPatientName,
+  formatPatientNeeds,
+  formatRideLength,
+  formatSessionLength,
+} from '../../i18n/appointmentFormats';
+import { joinParts } from '../../i18n/quantityFormats';
 import type { AppointmentStatus, Assignment } from '../../types/api';
-import { formatUsd } from '../../utils/money';
+import { hasRide } from '../../utils/appointment';
 
 interface AssignmentSummaryProps {
   assignment: Assignment;
@@ -23,27 +29,37 @@ export function AssignmentSummary({
   status,
 }: AssignmentSummaryProps) {
   const { t } = useTranslation();
+  const { distanceUnit } = useSettings();
   return (
     <Card>
       <ScheduleHeader appointment={assignment}>
         <StatusChip status={status} serviceType={assignment.serviceType} />
       </ScheduleHeader>
-      <InfoRow icon="account" title={formatPatientName(t, assignment)} />
-      <FactChips facts={assignment} isComplete />
+      <InfoRow
+        icon="account"
+        title={formatPatientName(t, assignment)}
+        subtitle={formatPatientNeeds(t, assignment)}
+        trailing={<AssignmentAmount assignment={assignment} status={status} />}
+      />
       {assignment.visibility === 'full' ? (
         <AddressStops facts={assignment} />
       ) : (
         <AreaStops facts={assignment} />
       )}
       <Divider />
-      <SplitRow>
-        <AppText variant="detail" color="textSecondary">
-          {t('invoice.winningBid')}
-        </AppText>
-        <AppText variant="title" isNumeric>
-          {formatUsd(assignment.amountCents)}
-        </AppText>
-      </SplitRow>
+      <AppText variant="detail" color="textSecondary">
+        {joinParts(
+          t(`services.${assignment.serviceType}`),
+          hasRide(assignment) &&
+            t(
+              assignment.roundTrip
+                ? 'appointment.roundTrip'
+                : 'appointment.oneWay',
+            ),
+          formatRideLength(t, assignment, distanceUnit),
+          formatSessionLength(t, assignment),
+        )}
+      </AppText>
     </Card>
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import { MenuRow } from '../../components/MenuRow';
-import { useClockValue, useHasPassed } from '../../hooks/useClockValue';
-import { formatVehicleWithPlate } from '../../i18n/appointmentFormats';
-import { formatNearTime } from '../../i18n/dateFormats';
+import { useHasPassed } from '../../hooks/useClockValue';
+import { useNearTime } from '../../hooks/useNearTime';
+import { formatVehicleName } from '../../i18n/appointmentFormats';
 import type { AppointmentStatus, Assignment } from '../../types/api';
 import { ChangeVehicleSheet } from './ChangeVehicleSheet';
 
@@ -19,9 +19,7 @@ export function VehicleCard({ assignment, status }: VehicleCardProps) {
   const { vehicle, vehicleChangeAllowedUntil, zoneAbbreviations } = assignment;
   const [isChanging, setIsChanging] = useState(false);
   const isLocked = useHasPassed(vehicleChangeAllowedUntil);
-  const time = useClockValue(nowMs =>
-    formatNearTime(t, vehicleChangeAllowedUntil, nowMs, zoneAbbreviations),
-  );
+  const time = useNearTime(vehicleChangeAllowedUntil, zoneAbbreviations);
   if (!vehicle) {
     return null;
   }
@@ -34,8 +32,10 @@ export function VehicleCard({ assignment, status }: VehicleCardProps) {
     <Card hasRows>
       <MenuRow
         icon="van-passenger"
-        title={formatVehicleWithPlate(t, vehicle)}
-        subtitle={status === 'awarded' ? limit : undefined}
+        title={formatVehicleName(t, vehicle)}
+        subtitle={
+          status === 'awarded' ? `${vehicle.plate}\n${limit}` : vehicle.plate
+        }
         onPress={canChange ? () => setIsChanging(true) : undefined}
       />
       {isChanging && (

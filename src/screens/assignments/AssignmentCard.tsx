@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AreaStops } from '../../components/AppointmentStops';
 import { AppText } from '../../components/AppText';
+import { AssignmentAmount } from '../../components/AssignmentAmount';
 import { ListCard } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { FactChips } from '../../components/FactChips';
@@ -16,7 +17,6 @@ import { useTripProgress } from '../../hooks/useTrip';
 import { formatPatientName } from '../../i18n/appointmentFormats';
 import type { Assignment } from '../../types/api';
 import { hasReturnRide } from '../../utils/appointment';
-import { formatUsd } from '../../utils/money';
 import { getDayOffset } from '../../utils/time';
 
 export const AssignmentCard = memo(function AssignmentCardContent({
@@ -53,9 +53,7 @@ export const AssignmentCard = memo(function AssignmentCardContent({
         <AppText variant="detail" color="textSecondary">
           {formatPatientName(t, assignment)}
         </AppText>
-        <AppText variant="bodyStrong" isNumeric>
-          {formatUsd(assignment.amountCents)}
-        </AppText>
+        <AssignmentAmount assignment={assignment} status={status} />
       </SplitRow>
     </ListCard>
   );

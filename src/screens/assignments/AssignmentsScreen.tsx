@@ -56,7 +56,10 @@ export function AssignmentsScreen() {
                 variant="secondary"
                 label={t('assignments.browseOffers')}
                 onPress={() =>
-                  navigation.navigate('Tabs', { screen: 'Offers' })
+                  navigation.navigate('Tabs', {
+                    screen: 'Offers',
+                    params: { segment: 'open' },
+                  })
                 }
               />
             )}

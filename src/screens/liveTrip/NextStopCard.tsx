@@ -4,14 +4,16 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { createStylesHook } from '../../theme/theme';
-import { radius, shadows, spacing } from '../../theme/tokens';
+import {
+  COMPACT_FONT_SCALE,
+  radius,
+  shadows,
+  spacing,
+} from '../../theme/tokens';
 import type { Coordinate } from '../../types/geo';
 import { splitAddress } from '../../utils/address';
 import { getNextStop, hasRide } from '../../utils/appointment';
 import type { RunningTripProps } from './steps';
-
-/** The card covers the map, so its text grows less than the panel's. */
-const MAX_TEXT_SCALE = 1.3;
 
 interface NextStopCardProps extends RunningTripProps {
   onOpenDirections(destination: Coordinate): void;
@@ -35,18 +37,18 @@ export function NextStopCard({
         <AppText
           variant="chip"
           color="primary"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {t(`trip.stops.${hasRide(assignment) ? rideStop : 'session'}`)}
         </AppText>
-        <AppText variant="title" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {title}
         </AppText>
         {subtitle ? (
           <AppText
             variant="caption"
             color="textSecondary"
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {subtitle}
           </AppText>

@@ -5,12 +5,11 @@ import { IconButton } from '../../components/IconButton';
 import { InfoRow } from '../../components/InfoRow';
 import { Notice } from '../../components/Notice';
 import {
-  formatLanguage,
+  formatPatientNeeds,
   formatPatientName,
 } from '../../i18n/appointmentFormats';
 import { formatTime } from '../../i18n/dateFormats';
 import { joinParts } from '../../i18n/quantityFormats';
-import { hasRide } from '../../utils/appointment';
 import type { RunningTripProps } from './steps';
 
 interface PatientRowProps extends RunningTripProps {
@@ -24,7 +23,7 @@ export function PatientRow({
   onCallCoordinator,
 }: PatientRowProps) {
   const { t } = useTranslation();
-  const { scheduledPickupAt, zoneAbbreviations, languageCode } = assignment;
+  const { scheduledPickupAt, zoneAbbreviations } = assignment;
   const time = formatTime(t, scheduledPickupAt, zoneAbbreviations);
   const isBeforeBoarding = status !== 'on_board';
 
@@ -35,8 +34,7 @@ export function PatientRow({
         title={formatPatientName(t, assignment)}
         subtitle={joinParts(
           isBeforeBoarding && t('trip.scheduledFor', { time }),
-          hasRide(assignment) && t(`mobility.${assignment.mobility}`),
-          languageCode !== null && formatLanguage(t, languageCode),
+          formatPatientNeeds(t, assignment),
         )}
         trailing={
           <View style={styles.call}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
@@ -21,6 +21,9 @@ import { TrackingIndicator } from './TrackingIndicator';
 import { TripFigures } from './TripFigures';
 import { TripMap } from './TripMap';
 
+/** The share of the window that stays uncovered between the address and the panel. */
+const MIN_MAP_HEIGHT_RATIO = 0.16;
+
 /** The map over a panel. The panel's text scrolls; its buttons never leave the screen. */
 export function RunningTrip(trip: RunningTripProps) {
   const { assignment, status } = trip;
@@ -30,11 +33,14 @@ export function RunningTrip(trip: RunningTripProps) {
   const insets = useSafeAreaInsets();
   const launcher = useLauncher();
   const geometry = useMemo(() => getRouteGeometry(assignment), [assignment]);
+  const minMapHeight = useWindowDimensions().height * MIN_MAP_HEIGHT_RATIO;
   const [overlayHeight, setOverlayHeight] = useState(0);
 
   return (
     <View style={styles.screen}>
-      <View style={styles.map}>
+      <View
+        style={[styles.map, { paddingBottom: minMapHeight + radius.sheet }]}
+      >
         <TripMap {...trip} geometry={geometry} topInset={overlayHeight} />
         <View
           onLayout={event => setOverlayHeight(event.nativeEvent.layout.height)}
@@ -60,12 +66,12 @@ export function RunningTrip(trip: RunningTripProps) {
       >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <StepProgress status={status} />
+          <TripFigures {...trip} geometry={geometry} />
           <RefusalNotice appointmentId={assignment.id} />
           <LocationNotice />
           {launcher.failureText !== null && (
             <Notice tone="warning" message={launcher.failureText} />
           )}
-          <TripFigures {...trip} geometry={geometry} />
           <PatientRow {...trip} onCallCoordinator={launcher.callCoordinator} />
         </ScrollView>
         <StepActions {...trip} />
@@ -79,7 +85,6 @@ const useStyles = createStylesHook(colors => ({
   map: {
     flexGrow: 1,
     marginBottom: -radius.sheet,
-    paddingBottom: radius.sheet + spacing.md,
   },
   overlay: { paddingHorizontal: 6, pointerEvents: 'box-none' },
   controls: {
@@ -100,6 +105,6 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gutter,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.xs,
   },
 }));

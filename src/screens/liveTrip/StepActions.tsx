@@ -91,5 +91,9 @@ export function StepActions({ assignment, status }: RunningTripProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+  actions: {
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
 });

@@ -5,7 +5,12 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { useTrackingStatus } from '../../hooks/useTrackingStatus';
 import { useTheme } from '../../theme/theme';
-import { radius, shadows, spacing } from '../../theme/tokens';
+import {
+  COMPACT_FONT_SCALE,
+  radius,
+  shadows,
+  spacing,
+} from '../../theme/tokens';
 import { TONES } from '../../theme/tones';
 
 export function TrackingIndicator() {
@@ -21,7 +26,11 @@ export function TrackingIndicator() {
       style={[styles.indicator, { backgroundColor: colors[tint] }]}
     >
       <Icon name={icon} size={18} color={color} />
-      <AppText variant="label" color={color} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {label}
       </AppText>
     </View>

@@ -36,6 +36,9 @@ export function TravelFigures({
   const { distanceKm, durationMin } = isApproach
     ? estimateApproach(position, geometry.pickup)
     : estimateRide(position, geometry.route, assignment);
+  if (durationMin === 0) {
+    return <FigurePair main={{ label, value: t('trip.arrivingNow') }} />;
+  }
   const etaMs = minuteStartMs + durationMin * MINUTE_MS;
   const isLate = isApproach && etaMs > Date.parse(scheduledPickupAt);
   const eta = toIsoTimeInZoneOf(etaMs, scheduledPickupAt);
@@ -44,10 +47,7 @@ export function TravelFigures({
     <FigurePair
       main={{
         label: joinParts(label, formatDistance(distanceKm, distanceUnit)),
-        value:
-          durationMin === 0
-            ? t('trip.arrivingNow')
-            : formatDuration(t, durationMin),
+        value: formatDuration(t, durationMin),
       }}
       side={{
         label: t(isLate ? 'trip.lateEta' : 'trip.eta'),

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { VehicleSelect } from '../../components/VehicleSelect';
 import { useProvider } from '../../hooks/useServices';
-import { fonts } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, fonts } from '../../theme/tokens';
 import type { FullOffer, Vehicle } from '../../types/api';
 import { hasReturnRide, hasRide } from '../../utils/appointment';
 import { getVisibleError, keepText } from '../../utils/formField';
@@ -54,14 +54,14 @@ export function BidFields({
         placeholder="0.00"
         inputMode="decimal"
         readOnly={isReadOnly}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.amount}
         leading={
           <AppText
             aria-hidden
             variant="heading"
             color="textSecondary"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             $
           </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { useSettings } from '../../hooks/useServices';
 import { formatDistanceRate } from '../../i18n/quantityFormats';
+import { FIXED_FONT_SCALE } from '../../theme/tokens';
 import type { OfferSummary } from '../../types/api';
 import { hasRide } from '../../utils/appointment';
 import { formatUsd } from '../../utils/money';
@@ -30,7 +31,11 @@ export function BidRate({ offer, amountCents }: BidRateProps) {
   }
 
   return (
-    <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.2}>
+    <AppText
+      variant="detail"
+      color="textSecondary"
+      maxFontSizeMultiplier={FIXED_FONT_SCALE}
+    >
       {formatRate()}
     </AppText>
   );

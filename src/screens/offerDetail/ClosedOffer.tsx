@@ -31,16 +31,28 @@ export function ClosedOffer({ offer }: { offer: Offer }) {
         </Card>
         {bid && <BidSummary offer={offer} bid={bid} />}
       </ScrollBody>
-      {bid?.status === 'won' && (
-        <ActionDock>
+      <ActionDock>
+        {bid?.status === 'won' ? (
           <Button
             label={t('offer.viewAssignment')}
             onPress={() =>
               navigation.navigate('AssignmentDetail', { appointmentId })
             }
           />
-        </ActionDock>
-      )}
+        ) : (
+          <Button
+            variant="secondary"
+            label={t('offer.seeOpenOffers')}
+            onPress={() =>
+              navigation.navigate(
+                'Tabs',
+                { screen: 'Offers', params: { segment: 'open' } },
+                { pop: true },
+              )
+            }
+          />
+        )}
+      </ActionDock>
     </>
   );
 }

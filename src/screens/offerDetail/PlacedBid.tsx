@@ -6,10 +6,10 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { ScrollBody } from '../../components/ScrollBody';
-import { useClockValue, useHasPassed } from '../../hooks/useClockValue';
+import { useHasPassed } from '../../hooks/useClockValue';
+import { useNearTime } from '../../hooks/useNearTime';
 import { useWithdrawBid } from '../../hooks/useOffers';
 import { useIsOnline } from '../../hooks/useServices';
-import { formatNearTime } from '../../i18n/dateFormats';
 import type { Bid, FullOffer } from '../../types/api';
 import { BidSummary } from './BidSummary';
 import { OfferOverview } from './OfferOverview';
@@ -49,9 +49,7 @@ export function PlacedBid({ offer, bid, onEdit }: PlacedBidProps) {
   const isOnline = useIsOnline();
   const isClosed = useHasPassed(offer.bidDeadline);
   const [isWithdrawing, setIsWithdrawing] = useState(false);
-  const time = useClockValue(nowMs =>
-    formatNearTime(t, offer.bidDeadline, nowMs, offer.zoneAbbreviations),
-  );
+  const time = useNearTime(offer.bidDeadline, offer.zoneAbbreviations);
   const hint = isOnline
     ? t('bid.editableUntil', { time })
     : t('offers.offlineSubtitle');

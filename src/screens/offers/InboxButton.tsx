@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { useUnreadCount } from '../../hooks/useNotifications';
 import { createStylesHook } from '../../theme/theme';
-import { radius, spacing } from '../../theme/tokens';
+import { FIXED_FONT_SCALE, radius, spacing } from '../../theme/tokens';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -24,7 +24,11 @@ export function InboxButton() {
       />
       {count > 0 && (
         <View aria-hidden style={styles.badge}>
-          <AppText variant="tab" color="onPrimary" maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="tab"
+            color="onPrimary"
+            maxFontSizeMultiplier={FIXED_FONT_SCALE}
+          >
             {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
           </AppText>
         </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { MessageState } from '../../components/MessageState';
@@ -9,6 +9,7 @@ import { Segments } from '../../components/Segments';
 import { useBids, useOfferCounts, useOffers } from '../../hooks/useOffers';
 import { useIsOnline } from '../../hooks/useServices';
 import { joinParts } from '../../i18n/quantityFormats';
+import type { TabParams } from '../../navigation/routes';
 import type { OfferCounts } from '../../types/api';
 import { InboxButton } from './InboxButton';
 import { OfferCard } from './OfferCard';
@@ -30,9 +31,12 @@ function useSubtitle(counts: OfferCounts | undefined): string {
   );
 }
 
-export function OffersScreen() {
+export function OffersScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams, 'Offers'>) {
   const { t } = useTranslation();
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('open');
+  const segment = route.params?.segment ?? 'open';
   const offers = useOffers();
   const bids = useBids();
   const counts = useOfferCounts();
@@ -47,7 +51,7 @@ export function OffersScreen() {
         values={SEGMENTS}
         selectedValue={segment}
         getLabel={value => t(`offers.${value}`)}
-        onSelect={setSegment}
+        onSelect={value => navigation.setParams({ segment: value })}
       />
       {segment === 'open' && (
         <PagedList
