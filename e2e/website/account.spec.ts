@@ -116,3 +116,14 @@ test('inviting and removing a colleague shows in the audit log', async ({
     'kit@care.example',
   );
 });
+
+test('Back from a linked page stays on the site after signing in', async ({
+  guestSite: site,
+}) => {
+  await site.open('/appointments/new');
+  await site.submitSignIn(logins.staff);
+
+  await site.getButton('Back').click();
+
+  await expect(site.getHeading('Board')).toBeVisible();
+});

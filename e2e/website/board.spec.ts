@@ -59,11 +59,13 @@ test('a day lists its appointments at the pickup’s own time', async ({
 });
 
 test('a failed load can be retried', async ({ site, page }) => {
+  // A silent socket causes no refetch, which leaves the retry to the button.
+  await page.routeWebSocket('**/staff/live', () => {});
   await page.route('**/staff/appointments?*', route => route.abort());
   await site.open();
   await expect(page.getByRole('alert')).toContainText('can’t be reached');
 
-  await page.unrouteAll();
+  await page.unroute('**/staff/appointments?*');
   await site.getButton('Try again').click();
 
   await expect(page.getByRole('table')).toBeVisible();

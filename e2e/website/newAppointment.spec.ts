@@ -104,12 +104,8 @@ test('a saved location fills in a stop', async ({ site, page }) => {
 });
 
 test('an address search result fills in a stop', async ({ site, page }) => {
-  // The test server has no geocoder, so its two answers are supplied here.
-  await page.route('**/staff/me', async route =>
-    route.fulfill({
-      json: { ...(await (await route.fetch()).json()), hasGeocoder: true },
-    }),
-  );
+  // The test server has no geocoder, so its answer is supplied here.
+  await site.overrideProfile({ hasGeocoder: true });
   await page.route('**/staff/address-searches', route =>
     route.fulfill({
       json: {

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Credentials } from '../../dev/accounts';
+import type { Schemas } from '../../dev/serverApi/jsonClient';
 import { WEBSITE_URL } from '../environment';
 
 export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
@@ -38,6 +39,16 @@ export class Website {
     await this.page.request.post(`${WEBSITE_URL}/staff/auth/login`, {
       data: credentials,
       failOnStatusCode: true,
+    });
+  }
+
+  /** Stands in for operator settings that the test server lacks. */
+  async overrideProfile(
+    changes: Partial<Schemas['StaffProfile']>,
+  ): Promise<void> {
+    await this.page.route('**/staff/me', async route => {
+      const profile = await (await route.fetch()).json();
+      await route.fulfill({ json: { ...profile, ...changes } });
     });
   }
 

@@ -1,6 +1,6 @@
 import { mdiChevronLeft } from '@mdi/js';
 import { useEffect, type ReactNode } from 'react';
-import { useLocation, useNavigate } from 'react-router';
+import { useNavigate } from 'react-router';
 import { IconButton } from './Button';
 import './Page.css';
 
@@ -13,7 +13,8 @@ export function useDocumentTitle(title: string): void {
 /** Returns to the previous view with its filters, or to `fallbackPath` on a direct visit. */
 function BackButton({ fallbackPath }: { fallbackPath: string }) {
   const navigate = useNavigate();
-  const isFirstEntry = useLocation().key === 'default';
+  // The router numbers its history entries from 0, and a replaced entry keeps its number.
+  const isFirstEntry = !window.history.state?.idx;
   return (
     <IconButton
       icon={mdiChevronLeft}

@@ -4,7 +4,7 @@ import {
   mdiRefresh,
 } from '@mdi/js';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ApiError, describeError } from '../api/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -13,7 +13,7 @@ import { Skeleton } from './Skeleton';
 
 export type QueryLike<Data> = Pick<
   UseQueryResult<Data>,
-  'error' | 'isFetching'
+  'error' | 'errorUpdateCount' | 'isFetching'
 > & {
   data: Data | undefined;
   refetch: () => unknown;
@@ -25,13 +25,16 @@ interface QueryStateProps<Data> {
 }
 
 function QueryFallback({ query }: { query: QueryLike<unknown> }) {
-  if (!query.error) {
+  // A refetch clears `query.error`. Keeping it stops the skeleton from flashing in between.
+  const [error, setError] = useState(query.error);
+  if (query.error && query.error !== error) {
+    setError(query.error);
+  }
+
+  if (query.errorUpdateCount === 0 || !error) {
     return <Skeleton />;
   }
-  if (
-    query.error instanceof ApiError &&
-    [404, 422].includes(query.error.status)
-  ) {
+  if (error instanceof ApiError && [404, 422].includes(error.status)) {
     return (
       <EmptyState
         icon={mdiFileSearchOutline}
@@ -46,7 +49,7 @@ function QueryFallback({ query }: { query: QueryLike<unknown> }) {
       icon={mdiCloudAlertOutline}
       tone="danger"
       title="This didn’t load"
-      message={describeError(query.error)}
+      message={describeError(error)}
       action={
         <Button
           icon={mdiRefresh}

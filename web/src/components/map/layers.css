@@ -71,3 +71,15 @@
   stroke-width: 8;
   stroke-opacity: 0.35;
 }
+
+.map-pin--landmark {
+  background: radial-gradient(var(--textSecondary) 3px, transparent 4px);
+}
+
+.map-pin--landmark span {
+  top: 100%;
+  border: 0;
+  background: none;
+  color: var(--textSecondary);
+  font-weight: 400;
+}

@@ -6,13 +6,13 @@ import './layers.css';
 
 const PIN_SIZE = 18;
 const FIT_OPTIONS: L.FitBoundsOptions = {
-  padding: [48, 48],
+  padding: [72, 48],
   maxZoom: 15,
   animate: false,
 };
 
 interface PinProps {
-  kind: 'pickup' | 'destination' | 'provider' | 'stale';
+  kind: 'pickup' | 'destination' | 'provider' | 'stale' | 'landmark';
   coordinate: Coordinate;
   label: string;
   onMove?: (coordinate: Coordinate) => void;

@@ -7,7 +7,7 @@
 .card.attention-tile {
   display: grid;
   align-content: start;
-  white-space: nowrap;
+  min-width: max-content;
   padding: 8px 12px;
   color: var(--textSecondary);
   font-size: 0.8125rem;
@@ -53,7 +53,7 @@
   font-weight: 400;
 }
 
-@media (max-width: 1380px) {
+@media (max-width: 1400px) {
   .attention-filter {
     grid-template-columns: repeat(4, 1fr);
   }

@@ -5,6 +5,9 @@ import { MapFit, MapPin } from '../../components/map/layers';
 import { MapFrame } from '../../components/map/MapFrame';
 import { formatCoordinate } from '../../parsing/coordinates';
 
+/** Saved locations shown for orientation until the first pin is placed. */
+const MAX_LANDMARKS = 8;
+
 export interface EditablePin {
   kind: 'pickup' | 'destination';
   label: string;
@@ -22,7 +25,7 @@ export function PinMap({
   height: number;
   children?: ReactNode;
 }) {
-  const savedLocations = useSavedLocations().data ?? [];
+  const landmarks = useSavedLocations().data?.slice(0, MAX_LANDMARKS) ?? [];
   const [lastPlacedText, setLastPlacedText] = useState<string>();
   const coordinates = pins.flatMap(pin => pin.coordinate ?? []);
   const nextPin = pins.find(pin => !pin.coordinate) ?? pins.at(-1);
@@ -36,7 +39,7 @@ export function PinMap({
   const isPlacedOnMap = coordinates.some(
     coordinate => formatCoordinate(coordinate) === lastPlacedText,
   );
-  const fitCoordinates = coordinates.length > 0 ? coordinates : savedLocations;
+  const fitCoordinates = coordinates.length > 0 ? coordinates : landmarks;
 
   return (
     <MapFrame
@@ -44,7 +47,17 @@ export function PinMap({
       height={height}
       onClick={coordinate => placePin(nextPin, coordinate)}
     >
+      {' '}
       {children}
+      {coordinates.length === 0 &&
+        landmarks.map(location => (
+          <MapPin
+            key={location.id}
+            kind="landmark"
+            label={location.name}
+            coordinate={location}
+          />
+        ))}
       {pins.map(
         pin =>
           pin.coordinate && (
