@@ -1,5 +1,7 @@
 """The production entry point's dependencies."""
 
+import gc
+
 from fastapi import FastAPI
 
 from tenderway.core.log_format import configure_logging
@@ -27,4 +29,7 @@ def create_production_dependencies() -> Dependencies:
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(create_production_dependencies())
+    app = create_app(create_production_dependencies())
+    # Each full collection would otherwise scan every module's objects and stall requests.
+    gc.freeze()
+    return app

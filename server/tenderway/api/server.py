@@ -1,6 +1,8 @@
 import uvicorn
 
 MAX_SOCKET_MESSAGE_BYTES = 1024
+# uvicorn's default of 5 s kills a process that is still importing on a busy machine.
+PROCESS_HEALTH_TIMEOUT_S = 30
 
 
 def run_api_server(app_factory: str, host: str, port: int, process_count: int = 1) -> None:
@@ -11,6 +13,7 @@ def run_api_server(app_factory: str, host: str, port: int, process_count: int = 
         host=host,
         port=port,
         workers=process_count,
+        timeout_worker_healthcheck=PROCESS_HEALTH_TIMEOUT_S,
         # uvicorn's access log includes query strings; `RequestMiddleware` logs instead.
         access_log=False,
         log_config=None,

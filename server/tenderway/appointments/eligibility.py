@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, any_, func, literal, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, all_, and_, any_, func, literal, or_
 from sqlmodel import col, select
 
 from tenderway.appointments.schemas import EligibilityOutput
@@ -37,7 +37,7 @@ IS_ELIGIBLE = and_(
         col(Appointment.service_type),
         col(Appointment.language_code),
     ),
-    col(Provider.id).is_distinct_from(Appointment.excluded_provider_id),
+    col(Provider.id) != all_(col(Appointment.excluded_provider_ids)),
 )
 
 

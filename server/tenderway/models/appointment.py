@@ -2,10 +2,13 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     CheckConstraint,
+    Column,
     ForeignKeyConstraint,
     Index,
     UniqueConstraint,
+    Uuid,
     literal_column,
     text,
 )
@@ -108,7 +111,10 @@ class Appointment(UuidTable, table=True):
     replaces_appointment_id: UUID | None = Field(
         default=None, foreign_key="appointments.id", unique=True
     )
-    excluded_provider_id: UUID | None = Field(default=None, foreign_key="providers.id")
+    # The providers whom staff replaced on this appointment's predecessors.
+    excluded_provider_ids: list[UUID] = Field(
+        default_factory=list, sa_column=Column(ARRAY(Uuid), nullable=False)
+    )
 
     @property
     def winner_id(self) -> UUID:

@@ -31,7 +31,7 @@ COPIED_FIELDS = {
     *AppointmentCreate.model_fields,
     "route_polyline",
     "is_route_estimated",
-    "excluded_provider_id",
+    "excluded_provider_ids",
 } - {"id"}
 
 
@@ -66,7 +66,7 @@ def replace_provider(
         )
     record_action(session, staff, AuditAction.PROVIDER_REPLACED, appointment, body.reason)
     changes = body.model_dump(exclude={"reason"}, exclude_none=True)
-    changes["excluded_provider_id"] = appointment.provider_id
+    changes["excluded_provider_ids"] = [*appointment.excluded_provider_ids, appointment.provider_id]
     return _rearrange(session, staff, appointment, body.reason, changes)
 
 

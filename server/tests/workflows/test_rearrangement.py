@@ -80,6 +80,17 @@ def test_replaced_provider_does_not_receive_the_new_offer(
     assert competitor.list_values("/offers", "appointmentId") == [replacement["id"]]
 
 
+def test_second_replacement_excludes_both_replaced_providers(
+    staff, competitor, assignment, rearrange
+):
+    first_replacement = rearrange(assignment, "replace-provider")
+    staff.award_bid(competitor.place_bid(first_replacement))
+
+    second_replacement = rearrange(first_replacement, "replace-provider")
+
+    assert second_replacement["offerCount"] == 0
+
+
 def test_provider_who_missed_the_pickup_is_replaced_at_a_new_time(clock, assignment, rearrange):
     clock.move_to(assignment["scheduledPickupAt"], minutes=30)
 

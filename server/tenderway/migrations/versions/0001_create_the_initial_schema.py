@@ -457,7 +457,7 @@ def upgrade() -> None:
         sa.Column("invoice_number", sa.String(), nullable=True),
         sa.Column("cancel_reason", sa.String(), nullable=True),
         sa.Column("replaces_appointment_id", sa.Uuid(), nullable=True),
-        sa.Column("excluded_provider_id", sa.Uuid(), nullable=True),
+        sa.Column("excluded_provider_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.CheckConstraint(
             "(awarded_bid_id IS NULL) = (provider_id IS NULL)", name=op.f("ck_appointments_award")
         ),
@@ -468,11 +468,6 @@ def upgrade() -> None:
             ["client_company_id"],
             ["client_companies.id"],
             name=op.f("fk_appointments_client_company_id"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["excluded_provider_id"],
-            ["providers.id"],
-            name=op.f("fk_appointments_excluded_provider_id"),
         ),
         sa.ForeignKeyConstraint(
             ["provider_id"], ["providers.id"], name=op.f("fk_appointments_provider_id")
