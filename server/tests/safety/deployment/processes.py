@@ -99,7 +99,7 @@ class PostgresServer(ServerProcess):
             popen_options["user"] = "postgres"
             directory.chmod(0o711)
             shutil.chown(data_directory, "postgres")
-        initdb_options = ["--username=tenderway", "--auth=trust", "--encoding=UTF8", "--locale=C"]
+        initdb_options = ["--username=postgres", "--auth=trust", "--encoding=UTF8", "--locale=C"]
         subprocess.run(
             [find_postgres_program("initdb"), *initdb_options, "--no-sync", data_directory],
             check=True,
@@ -112,13 +112,15 @@ class PostgresServer(ServerProcess):
         command = [find_postgres_program("postgres"), *options]
         super().__init__(command, directory / "postgres.log", port, **popen_options)
 
-    def build_url(self, database_name):
-        return f"postgresql://tenderway@{HOST}:{self.port}/{database_name}"
+    def build_url(self, name):
+        return f"postgresql://{name}@{HOST}:{self.port}/{name}"
 
-    def create_database(self, database_name):
+    def create_database(self, name):
+        """Returns the URL of a new database whose owner, as in production, is no superuser."""
         with psycopg.connect(self.build_url("postgres"), autocommit=True) as connection:
-            connection.execute(f'CREATE DATABASE "{database_name}"')
-        return self.build_url(database_name)
+            connection.execute(f'CREATE USER "{name}"')
+            connection.execute(f'CREATE DATABASE "{name}" OWNER "{name}"')
+        return self.build_url(name)
 
     def is_ready(self):
         try:
