@@ -1,5 +1,5 @@
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import (
     ARRAY,
@@ -7,12 +7,11 @@ from sqlalchemy import (
     Column,
     ForeignKeyConstraint,
     Index,
-    UniqueConstraint,
     Uuid,
     literal_column,
     text,
 )
-from sqlmodel import Field
+from sqlmodel import Field, SQLModel
 
 from tenderway.models.base import UuidTable, define_enum_type
 from tenderway.models.enums import AppointmentStatus, Mobility, ServiceType
@@ -124,14 +123,13 @@ class Appointment(UuidTable, table=True):
         return self.provider_id
 
 
-class Offer(UuidTable, table=True):
+class Offer(SQLModel, table=True):
     __tablename__ = "offers"
-    __table_args__ = (
-        UniqueConstraint("appointment_id", "provider_id"),
-        Index(None, "provider_id", "sent_at"),
-    )
+    __table_args__ = (Index(None, "provider_id", "sent_at"),)
 
-    appointment_id: UUID = Field(foreign_key="appointments.id")
-    provider_id: UUID = Field(foreign_key="providers.id")
+    # Not indexed: nothing looks an offer up by it, and one appointment inserts a row per provider.
+    id: UUID = Field(default_factory=uuid4)
+    appointment_id: UUID = Field(foreign_key="appointments.id", primary_key=True)
+    provider_id: UUID = Field(foreign_key="providers.id", primary_key=True)
     sent_at: datetime
     opened_at: datetime | None = None

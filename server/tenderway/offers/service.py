@@ -91,9 +91,7 @@ def open_offer(
     session: AppSession, provider: CurrentProvider, appointment_id: UUID
 ) -> FullOffer | RedactedOffer:
     """Returns the offer and marks it opened, which keeps it out of the digest e-mail."""
-    offer = session.scalar(
-        select(Offer).filter_by(appointment_id=appointment_id, provider_id=provider.id)
-    )
+    offer = session.get(Offer, (appointment_id, provider.id))
     bid = find_bid(session, provider, appointment_id)
     if offer is None and bid is None:
         raise NotFoundError("offer for appointment", appointment_id)

@@ -624,10 +624,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["provider_id"], ["providers.id"], name=op.f("fk_offers_provider_id")
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
-        sa.UniqueConstraint(
-            "appointment_id", "provider_id", name=op.f("uq_offers_appointment_id_provider_id")
-        ),
+        sa.PrimaryKeyConstraint("appointment_id", "provider_id", name=op.f("pk_offers")),
     )
     op.create_index(
         op.f("ix_offers_provider_id_sent_at"), "offers", ["provider_id", "sent_at"], unique=False
