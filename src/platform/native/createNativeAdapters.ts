@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { uuid as nativeUuid } from 'expo-modules-core';
 import { Platform } from 'react-native';
 import { parse as parseUuid, v4 as createUuidV4 } from 'uuid';
@@ -11,6 +10,7 @@ import { createAndroidLocationAccess } from './androidLocationAccess';
 import { createAndroidTrackingService } from './androidTrackingService';
 import { GoogleRouteMap } from './GoogleRouteMap';
 import { iosLocationAccess } from './iosLocationAccess';
+import { createKeepAwake } from './keepAwake';
 import { launcher } from './launcher';
 import { lifecycle } from './lifecycle';
 import { localNotifications } from './localNotifications';
@@ -48,10 +48,7 @@ export function createNativeAdapters(): Omit<Adapters, 'createPushGateway'> {
       watchFixes,
       getCurrentFix,
     },
-    keepAwake: {
-      activate: () => activateKeepAwakeAsync(),
-      deactivate: () => deactivateKeepAwake(),
-    },
+    keepAwake: createKeepAwake(),
     localNotifications,
     launcher,
     // Google's map view crashes the app if it is mounted without a key.
