@@ -8,7 +8,10 @@ import {
 } from '../../src/platform/native/locationFixes';
 
 interface Watch {
-  onPosition(position: { coords: Partial<GeoCoordinates> }): void;
+  onPosition(position: {
+    coords: Partial<GeoCoordinates>;
+    timestamp: number;
+  }): void;
   onError(): void;
   isCleared: boolean;
 }
@@ -36,8 +39,23 @@ const MOVING = {
 function convertPosition(changes: Partial<GeoCoordinates>) {
   const fixes: LocationFix[] = [];
   watchFixes(fix => fixes.push(fix), jest.fn());
-  mockWatches[0]?.onPosition({ coords: { ...MOVING, ...changes } });
+  mockWatches[0]?.onPosition({
+    coords: { ...MOVING, ...changes },
+    timestamp: Date.now(),
+  });
   return fixes[0];
+}
+
+function countFixes(positionAgesMs: number[]) {
+  const onFix = jest.fn();
+  watchFixes(onFix, jest.fn());
+  for (const ageMs of positionAgesMs) {
+    mockWatches[0]?.onPosition({
+      coords: MOVING,
+      timestamp: Date.now() - ageMs,
+    });
+  }
+  return onFix.mock.calls.length;
 }
 
 function failWatch(platform: 'android' | 'ios') {
@@ -77,6 +95,14 @@ test('treats a negative accuracy as unusable', () => {
   expect(convertPosition({ accuracy: -1 })?.accuracyM).toBe(Infinity);
 });
 
+test('drops a stale first position', () => {
+  expect(countFixes([60_000])).toBe(0);
+});
+
+test('keeps later positions when the wall clock is ahead', () => {
+  expect(countFixes([60_000, 60_000, 60_000])).toBe(2);
+});
+
 test('restarts a failed watch once on Android', () => {
   failWatch('android');
   mockWatches[0]?.onError();
@@ -86,7 +112,7 @@ test('restarts a failed watch once on Android', () => {
 
 test('keeps a failed watch that recovers by itself', () => {
   failWatch('android');
-  mockWatches[0]?.onPosition({ coords: MOVING });
+  mockWatches[0]?.onPosition({ coords: MOVING, timestamp: Date.now() });
 
   expect(getWatchStates()).toEqual(['active']);
 });

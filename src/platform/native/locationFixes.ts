@@ -7,7 +7,7 @@ import type { LocationFix } from '../location';
 const WATCH_INTERVAL_MS = 1000;
 const WATCH_RESTART_DELAY_MS = 5000;
 const CURRENT_FIX_TIMEOUT_MS = 8000;
-const CURRENT_FIX_MAXIMUM_AGE_MS = 2000;
+const CACHED_FIX_MAXIMUM_AGE_MS = 2000;
 /** Below this speed the heading is noise, and Android reports it as 0. */
 const MINIMUM_HEADING_SPEED_MPS = 0.5;
 
@@ -44,6 +44,7 @@ export function watchFixes(
   onError: () => void,
 ): () => void {
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
+  let isFirstPosition = true;
   let watchId = startWatch();
 
   function cancelRestart() {
@@ -61,7 +62,15 @@ export function watchFixes(
     return Geolocation.watchPosition(
       position => {
         cancelRestart();
-        onFix(toFix(position));
+        // iOS starts a watch with its cached position, of any age. Later ones
+        // are not checked, because a wrong wall clock would reject them all.
+        const isStale =
+          isFirstPosition &&
+          Date.now() - position.timestamp > CACHED_FIX_MAXIMUM_AGE_MS;
+        isFirstPosition = false;
+        if (!isStale) {
+          onFix(toFix(position));
+        }
       },
       () => {
         // iOS recovers by itself, and suspends an app that stops watching.
@@ -96,7 +105,7 @@ export function getCurrentFix(): Promise<LocationFix> {
       {
         ...COMMON_OPTIONS,
         timeout: CURRENT_FIX_TIMEOUT_MS,
-        maximumAge: CURRENT_FIX_MAXIMUM_AGE_MS,
+        maximumAge: CACHED_FIX_MAXIMUM_AGE_MS,
       },
     );
   });
