@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import type { LatLng } from 'react-native-maps';
 
 import type { RouteMapProps } from '../../src/platform/map';
@@ -11,9 +12,10 @@ import { SchematicMap } from '../../src/platform/routeMap/SchematicMap';
 import { lightColors } from '../../src/theme/colors';
 
 let mockFits: LatLng[][];
+const mockRedraw = jest.fn();
 
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = jest.requireActual('react');
+  const { useImperativeHandle, useRef } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   function MapView({ ref, ...props }: { ref: unknown }) {
     useImperativeHandle(ref, () => ({
@@ -21,7 +23,17 @@ jest.mock('react-native-maps', () => {
     }));
     return <View {...props} />;
   }
-  return { __esModule: true, default: MapView, Marker: View, Polyline: View };
+  function Marker({ ref, ...props }: { ref: unknown }) {
+    useImperativeHandle(ref, () => ({ redraw: mockRedraw }));
+    return <View {...props} />;
+  }
+  // As in the library, a mounted line never loses its dash pattern.
+  function Polyline({ lineDashPattern }: { lineDashPattern?: number[] }) {
+    const pattern = useRef(lineDashPattern);
+    pattern.current = lineDashPattern ?? pattern.current;
+    return <View testID="route" lineDashPattern={pattern.current} />;
+  }
+  return { __esModule: true, default: MapView, Marker, Polyline };
 });
 
 const PICKUP = { lat: 33.4, lng: -112.2 };
@@ -52,6 +64,10 @@ function renderReadyGoogleMap(height?: number) {
 
 beforeEach(() => {
   mockFits = [];
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
 });
 
 describe('GoogleRouteMap', () => {
@@ -95,6 +111,36 @@ describe('GoogleRouteMap', () => {
     screen.rerender(<GoogleRouteMap {...PROPS} focus={[DESTINATION]} />);
 
     expect(mockFits).toHaveLength(1);
+  });
+
+  test('draws a solid route after an estimated one', () => {
+    render(<GoogleRouteMap {...PROPS} isRouteEstimated />);
+
+    screen.rerender(<GoogleRouteMap {...PROPS} />);
+
+    expect(screen.getByTestId('route').props.lineDashPattern).toBeUndefined();
+  });
+
+  test('sizes iOS dashes by the drawn route for a job with one location', () => {
+    render(<GoogleRouteMap {...PROPS} destination={null} isRouteEstimated />);
+
+    const [dashLengthM] = screen.getByTestId('route').props.lineDashPattern;
+
+    expect(dashLengthM).toBeGreaterThan(100);
+  });
+
+  test('redraws the driver on Android when it gains a heading', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    render(
+      <GoogleRouteMap {...PROPS} driver={{ ...PICKUP, headingDeg: null }} />,
+    );
+    mockRedraw.mockClear();
+
+    screen.rerender(
+      <GoogleRouteMap {...PROPS} driver={{ ...PICKUP, headingDeg: 90 }} />,
+    );
+
+    expect(mockRedraw).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -1,6 +1,11 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, {
+  type MapMarker,
+  Marker,
+  Polyline,
+  PROVIDER_GOOGLE,
+} from 'react-native-maps';
 
 import type { Coordinate } from '../../types/geo';
 import { getDistanceM } from '../../utils/geo';
@@ -19,13 +24,44 @@ function toLatLng({ lat, lng }: Coordinate) {
 }
 
 /** Google's SDK measures dashes in pixels on Android and in meters on iOS. */
-function getDashPattern({ pickup, destination }: RouteMapProps): number[] {
-  const routeLengthM = getDistanceM(pickup, destination ?? pickup);
+function getDashPattern({ pickup, route }: RouteMapProps): number[] {
+  const routeLengthM = getDistanceM(route[0] ?? pickup, route.at(-1) ?? pickup);
   const length =
     Platform.OS === 'ios'
       ? Math.max(1, routeLengthM / (2 * IOS_DASHES_PER_ROUTE))
       : ANDROID_DASH_LENGTH_PX;
   return [length, length];
+}
+
+function DriverMarker({
+  driver,
+  colors,
+}: {
+  driver: NonNullable<RouteMapProps['driver']>;
+  colors: RouteMapProps['colors'];
+}) {
+  const markerRef = useRef<MapMarker>(null);
+  const hasHeading = driver.headingDeg !== null;
+
+  useEffect(() => {
+    // Android draws a marker from a bitmap, which a new icon does not refresh.
+    if (Platform.OS === 'android') {
+      markerRef.current?.redraw();
+    }
+  }, [hasHeading]);
+
+  return (
+    <Marker
+      ref={markerRef}
+      coordinate={toLatLng(driver)}
+      anchor={PIN_ANCHOR}
+      rotation={driver.headingDeg ?? 0}
+      zIndex={1}
+      flat
+    >
+      <DriverPin colors={colors} hasHeading={hasHeading} />
+    </Marker>
+  );
 }
 
 function ThemedMap(props: RouteMapProps) {
@@ -67,22 +103,15 @@ function ThemedMap(props: RouteMapProps) {
           <DestinationPin colors={colors} />
         </Marker>
       )}
-      {driver && (
-        <Marker
-          coordinate={toLatLng(driver)}
-          anchor={PIN_ANCHOR}
-          rotation={driver.headingDeg ?? 0}
-          zIndex={1}
-          flat
-        >
-          <DriverPin colors={colors} hasHeading={driver.headingDeg !== null} />
-        </Marker>
-      )}
+      {driver && <DriverMarker driver={driver} colors={colors} />}
     </MapView>
   );
 }
 
 export function GoogleRouteMap(props: RouteMapProps) {
-  // Android reads the map style only on mount.
-  return <ThemedMap key={String(props.isDark)} {...props} />;
+  // A mounted map cannot apply these changes. Android reads the style only on
+  // mount and loses a marker when a child is inserted before it, and neither
+  // platform removes a dash pattern.
+  const key = [props.isDark, props.route.length > 1, props.isRouteEstimated];
+  return <ThemedMap key={key.join()} {...props} />;
 }
