@@ -1,8 +1,4 @@
 export function PhoneLink({ phone }: { phone: string }) {
   const dialString = phone.replace(/ ext\. /, ',').replace(/[^\d+,]/g, '');
-  return (
-    <a className="numeric" href={`tel:${dialString}`}>
-      {phone}
-    </a>
-  );
+  return <a href={`tel:${dialString}`}>{phone}</a>;
 }

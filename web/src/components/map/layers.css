@@ -77,7 +77,11 @@
 }
 
 .map-pin--landmark span {
-  top: 100%;
+  top: 14px;
+  font-size: 0.6875rem;
+  line-height: 1.1;
+  text-align: center;
+  white-space: normal;
   border: 0;
   background: none;
   color: var(--textSecondary);
