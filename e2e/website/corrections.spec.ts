@@ -31,6 +31,26 @@ test('editing changes the contact and the instructions', async ({
   );
 });
 
+test("editing keeps a colleague's change to another field", async ({
+  site,
+  staffApi,
+  createAssignment,
+}) => {
+  const { id } = await createAssignment();
+  await site.open(`/appointments/${id}`);
+  await site.getButton('Edit details').click();
+  await staffApi.patch(`/staff/appointments/${id}`, {
+    claimNumber: 'WC-77001',
+    reason: 'The claim was renumbered.',
+  });
+
+  await site.submitDialog('Save changes', { Phone: '6025550177', ...REASON });
+
+  await expect(site.getCard('Details')).toContainText(
+    /WC-77001.*\(602\) 555-0177/,
+  );
+});
+
 test('rescheduling opens a linked offer at the new time', async ({
   site,
   staffApi,

@@ -33,6 +33,20 @@ export function combineResults<
     : { value: values as ParsedValues<Results> };
 }
 
+/** Returns the entries of `values` that differ from their result in `initialResults`. */
+export function pickChangedValues<Values extends object>(
+  values: Values,
+  initialResults: Record<keyof Values, ParseResult<unknown>>,
+): Partial<Values> {
+  const changedValues: Partial<Values> = {};
+  for (const name in values) {
+    if (values[name] !== initialResults[name].value) {
+      changedValues[name] = values[name];
+    }
+  }
+  return changedValues;
+}
+
 /** Returns null for blank `text`, and the result of `parse` otherwise. */
 export function parseOptional<Value>(
   text: string,

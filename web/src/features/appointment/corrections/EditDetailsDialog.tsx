@@ -1,10 +1,11 @@
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { updateAppointment } from '../../../api/appointments';
 import { getServerNow } from '../../../api/serverClock';
 import { ReasonField } from '../../../components/form/fields';
 import { FormDialog } from '../../../components/form/FormDialog';
 import { useDialogForm } from '../../../components/form/useDialogForm';
-import { combineResults } from '../../../parsing/result';
+import { combineResults, pickChangedValues } from '../../../parsing/result';
 import { parseReason } from '../../../parsing/text';
 import { ContactFields } from '../../patient/ContactFields';
 import { parseContact, toContactValues } from '../../patient/patientContact';
@@ -15,23 +16,33 @@ import type { CorrectionProps } from './types';
 export function EditDetailsDialog({ appointment, onClose }: CorrectionProps) {
   const { timeZone, scheduledPickupAt } = appointment;
   const returnTexts = toDateAndTimeTexts(appointment.returnPickupAt, timeZone);
-  const form = useDialogForm({
-    defaultValues: {
-      ...toContactValues(appointment),
-      returnDate: returnTexts.date,
-      returnPickupAt: returnTexts.time,
-      reason: '',
-    },
-    parse: values =>
-      combineResults({
-        ...parseContact(values),
-        ...parseReturn(values, scheduledPickupAt, {
-          nowMs: getServerNow(),
-          timeZone,
-        }),
-        reason: parseReason(values.reason),
+  const [initialValues] = useState({
+    ...toContactValues(appointment),
+    returnDate: returnTexts.date,
+    returnPickupAt: returnTexts.time,
+    reason: '',
+  });
+
+  function parseValues(values: typeof initialValues) {
+    return {
+      ...parseContact(values),
+      ...parseReturn(values, scheduledPickupAt, {
+        nowMs: getServerNow(),
+        timeZone,
       }),
-    submit: changes => updateAppointment(appointment.id, changes),
+      reason: parseReason(values.reason),
+    };
+  }
+
+  const form = useDialogForm({
+    defaultValues: initialValues,
+    parse: values => combineResults(parseValues(values)),
+    // Sending an untouched field would undo a colleague's edit since this dialog opened.
+    submit: parsed =>
+      updateAppointment(appointment.id, {
+        ...pickChangedValues(parsed, parseValues(initialValues)),
+        reason: parsed.reason,
+      }),
     successMessage: 'Details saved.',
     onClose,
   });
