@@ -112,6 +112,17 @@ test('a refused step is shown with its reason', async () => {
   expect(screen.getByText(/^A step doesn't follow/)).toBeOnTheScreen();
 });
 
+test('declining background location opens the settings only on the next request', async () => {
+  const { adapters, services } = await startTrip();
+  adapters.location.access.permission = 'whileUsing';
+  await act(() => services.trips.refreshAccess());
+
+  await pressButton(/Allow all the time/);
+  await pressButton(/Allow all the time/);
+
+  expect(adapters.launcher.openSettings).toHaveBeenCalledTimes(1);
+});
+
 test('the bar on the tabs returns to the running trip', async () => {
   await startTrip();
   await pressButton('Minimize trip');

@@ -63,13 +63,15 @@ test('location access', async ({
   await preview.signIn();
   await app.openAssignment(id);
   await capture('assignment');
-  for (const permission of ['denied', 'approximate', 'undetermined'] as const) {
+  for (const permission of ['denied', 'approximate'] as const) {
     await preview.setLocationPermission(permission);
     await app.tap('Start trip');
     await capture(`location-${permission}`);
     await app.tapInDialog('Not now');
   }
+  await preview.setLocationPermission('undetermined');
   await app.tap('Start trip');
+  await capture('location-undetermined');
   await app.tapInDialog('Continue');
   await page.getByRole('button', { name: 'Allow While Using App' }).click();
   await capture('trip-while-using');

@@ -52,7 +52,10 @@ export function FactChips({ facts, isComplete }: FactChipsProps) {
       )}
       {interpreting !== '' && <Chip label={interpreting} />}
       {isRide && roundTrip && (
-        <Chip icon="swap-horizontal" label={t('appointment.roundTrip')} />
+        <Chip
+          icon={isComplete ? undefined : 'swap-horizontal'}
+          label={t('appointment.roundTrip')}
+        />
       )}
       {isRide && isComplete && !roundTrip && (
         <Chip label={t('appointment.oneWay')} />

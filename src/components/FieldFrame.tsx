@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStylesHook } from '../theme/theme';
 import { radius, spacing, touchTarget } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -23,6 +24,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps) {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="label">{label}</AppText>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../theme/theme';
 import { radius, spacing, touchTarget } from '../theme/tokens';
 import { type Tone, TONES } from '../theme/tones';
@@ -28,6 +29,9 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps) {
   const { colors } = useTheme();
   const { color, tint } = TONES[tone];
   const isAlert = tone === 'danger' || tone === 'warning';
+  useAnnouncement(
+    isAlert ? [title, message].filter(Boolean).join('. ') : undefined,
+  );
   return (
     <View
       role={isAlert ? 'alert' : undefined}
@@ -37,7 +41,7 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps) {
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={color} />
       <View style={styles.text}>
         {title !== undefined && (
-          <AppText variant="label" color={color}>
+          <AppText variant="label" color={tone === 'neutral' ? 'text' : color}>
             {title}
           </AppText>
         )}

@@ -104,7 +104,8 @@ const styles = StyleSheet.create({
     inset: 0,
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // Android hides a fully transparent view from TalkBack.
+    opacity: 0.01,
   },
   wheelItem: { fontFamily: fonts.regular, fontSize: 17 },
 });

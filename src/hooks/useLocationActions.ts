@@ -1,21 +1,27 @@
+import { useRef } from 'react';
+
 import { runInBackground } from '../services/runInBackground';
 import { useServices } from './useServices';
 
 /** Each action's result reaches the screen through the trip store's `access`. */
 export function useLocationActions() {
   const { trips, adapters } = useServices();
+  const hasRequestedBackgroundAccess = useRef(false);
+  const openSettings = () => runInBackground(adapters.launcher.openSettings());
 
-  async function requestBackgroundAccess() {
-    const { permission } = await trips.requestBackgroundAccess();
-    // The system shows its upgrade prompt only once; afterwards only the settings can change it.
-    if (permission !== 'always') {
-      await adapters.launcher.openSettings();
+  // The system shows its upgrade prompt only once, so a repeated request opens the settings.
+  function requestBackgroundAccess() {
+    if (hasRequestedBackgroundAccess.current) {
+      openSettings();
+      return;
     }
+    hasRequestedBackgroundAccess.current = true;
+    runInBackground(trips.requestBackgroundAccess());
   }
 
   return {
-    openSettings: () => runInBackground(adapters.launcher.openSettings()),
+    openSettings,
     requestAccess: () => runInBackground(trips.requestAccess()),
-    requestBackgroundAccess: () => runInBackground(requestBackgroundAccess()),
+    requestBackgroundAccess,
   };
 }

@@ -1,8 +1,11 @@
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BrandMark } from '../components/BrandMark';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsOnline } from '../hooks/useServices';
 import { useSessionState } from '../hooks/useSession';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { fonts } from '../theme/tokens';
@@ -30,6 +33,9 @@ export function RootNavigator() {
   const styles = useStyles();
   const theme = useNavigationTheme();
   const { status, provider } = useSessionState();
+  const { t } = useTranslation();
+  // Every mounted screen has an offline banner, so the announcement is made once, here.
+  useAnnouncement(useIsOnline() ? undefined : t('common.offline'));
 
   if (status === 'restoring') {
     return (

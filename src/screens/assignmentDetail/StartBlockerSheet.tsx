@@ -50,6 +50,7 @@ export function StartBlockerSheet({
     );
   }
 
+  // App Review requires an explanation before the system prompt to lead to that prompt.
   const isFirstRequest = blocker === 'undetermined';
   return (
     <ConfirmSheet
@@ -62,8 +63,12 @@ export function StartBlockerSheet({
           ? { label: t('location.continue'), onPress: onRequestAccess }
           : { label: t('location.openSettings'), onPress: closeAndOpenSettings }
       }
-      secondaryAction={{ label: t('location.notNow'), onPress: onClose }}
-      onClose={onClose}
+      secondaryAction={
+        isFirstRequest
+          ? null
+          : { label: t('location.notNow'), onPress: onClose }
+      }
+      onClose={isFirstRequest ? onRequestAccess : onClose}
     />
   );
 }
