@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from itertools import pairwise
 from typing import Literal, Self
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from dev.seed.drafts import Draft, build_appointment
 from dev.seed.people import People
@@ -49,9 +49,9 @@ class Scenario:
         self._invoice_id: UUID | None = None
         session.now = created_at
         body = build_appointment(draft, deadline)
-        appointment_id = create_appointment(
-            session, people.staff, body, plan_route(GridRouteProvider(), body)
-        )
+        appointment_id = uuid4()
+        route = plan_route(GridRouteProvider(), body)
+        create_appointment(session, people.staff, appointment_id, body, route)
         self._appointment = session.get_one(Appointment, appointment_id)
         self._pickup = Coordinate(body.pickup_lat, body.pickup_lng)
 

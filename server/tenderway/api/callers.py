@@ -4,6 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from functools import partial
 from typing import Annotated, Concatenate, Generic, ParamSpec, TypeVar
+from uuid import UUID
 
 from anyio import CapacityLimiter, to_thread
 from fastapi import Depends, Request
@@ -58,6 +59,25 @@ class Caller(Generic[Credentials, Principal]):
                 return operation(session, principal, *args, **kwargs)
 
         return await to_thread.run_sync(run_transaction, limiter=self.context.database_threads)
+
+    async def run_command(
+        self,
+        read: Callable[[AppSession, Principal, UUID], Result],
+        command: Callable[Concatenate[AppSession, Principal, UUID, Arguments], UUID | None],
+        subject_id: UUID,
+        *args: Arguments.args,
+        **kwargs: Arguments.kwargs,
+    ) -> Result:
+        """Runs `command`, then reads its subject, or the new one whose id it returns."""
+
+        def change_and_read(session: AppSession, principal: Principal) -> Result:
+            new_subject_id = command(session, principal, subject_id, *args, **kwargs)
+            # Loaded objects do not reflect the command's bulk updates.
+            session.flush()
+            session.expire_all()
+            return read(session, principal, new_subject_id or subject_id)
+
+        return await self.run(change_and_read)
 
     async def authenticate(self) -> Principal:
         return await self.run(lambda _session, principal: principal)

@@ -1,6 +1,8 @@
 import uvicorn
 
 MAX_SOCKET_MESSAGE_BYTES = 1024
+# Longer than clients' and proxies' idle timeouts, so that none reuses a connection as it closes.
+KEEP_ALIVE_TIMEOUT_S = 75
 # uvicorn's default of 5 s kills a process that is still importing on a busy machine.
 PROCESS_HEALTH_TIMEOUT_S = 30
 
@@ -18,6 +20,7 @@ def run_api_server(app_factory: str, host: str, port: int, process_count: int = 
         access_log=False,
         log_config=None,
         server_header=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         # Compression costs each socket more memory than the short messages save.
         ws_per_message_deflate=False,

@@ -39,11 +39,16 @@ def plan_route(route_provider: RouteProvider, body: AppointmentCreate) -> Route:
 
 
 def create_appointment(
-    session: AppSession, staff: CurrentStaff, body: AppointmentCreate, route: Route
-) -> UUID:
+    session: AppSession,
+    staff: CurrentStaff,
+    appointment_id: UUID,
+    body: AppointmentCreate,
+    route: Route,
+) -> None:
+    """Repeating it with the same `appointment_id` changes nothing."""
     share_provider_roster(session, staff.company_id)
-    if body.id and _is_id_taken(session, body.id):
-        return get_appointment(session, staff, body.id).id
+    if _is_id_taken(session, appointment_id):
+        return
     fields: RowDict = {
         "route_polyline": route.polyline,
         "is_route_estimated": route.is_estimated,
@@ -60,7 +65,7 @@ def create_appointment(
             "dest_lng": body.pickup_lng,
             "round_trip": False,
         }
-    return open_appointment(session, staff, fields)
+    open_appointment(session, staff, fields | {"id": appointment_id})
 
 
 def open_appointment(session: AppSession, staff: CurrentStaff, fields: RowDict) -> UUID:

@@ -34,7 +34,8 @@ class Settings(DatabaseSettings):
     map_tile_url: str | None = None
     map_attribution: str | None = None
 
-    database_pool_size: int = Field(default=10, ge=1)
+    # Also the number of request threads. More of them lose throughput by contending for the GIL.
+    database_pool_size: int = Field(default=5, ge=1)
     requests_per_minute: int = Field(default=1200, ge=1)
 
     def build_website_url(self, path: str) -> str:

@@ -55,5 +55,6 @@ async def get_company_invoice(caller: StaffCaller, id: UUID) -> StaffInvoice:
 
 @router.patch("/staff/invoices/{id}")
 async def decide_invoice(caller: StaffCaller, id: UUID, body: InvoiceDecision) -> StaffInvoice:
-    await caller.run(service.decide_invoice, id, body)
-    return await caller.run(staff_queries.get_company_invoice, id)
+    return await caller.run_command(
+        staff_queries.get_company_invoice, service.decide_invoice, id, body
+    )

@@ -41,8 +41,7 @@ async def resend_invitation(caller: StaffCaller, id: UUID) -> InvitationDetail:
 
 @router.post("/staff/invitations/{id}/approve")
 async def approve_invitation(caller: StaffCaller, id: UUID) -> StaffProviderDetail:
-    provider_id = await caller.run(approve_provider, id)
-    return await caller.run(get_provider_detail, provider_id)
+    return await caller.run_command(get_provider_detail, approve_provider, id)
 
 
 @router.get("/staff/documents/{id}", response_class=FileResponse)

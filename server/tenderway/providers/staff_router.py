@@ -29,20 +29,19 @@ async def get_provider(caller: StaffCaller, id: UUID) -> StaffProviderDetail:
 
 @router.put("/staff/providers/{id}")
 async def edit_provider(caller: StaffCaller, id: UUID, body: ProviderInput) -> StaffProviderDetail:
-    await caller.run(provider_status.edit_provider, id, body)
-    return await caller.run(get_provider_detail, id)
+    return await caller.run_command(get_provider_detail, provider_status.edit_provider, id, body)
 
 
 @router.post("/staff/providers/{id}/suspend")
 async def suspend_provider(caller: StaffCaller, id: UUID, body: ReasonInput) -> StaffProviderDetail:
-    await caller.run(provider_status.suspend_provider, id, body.reason)
-    return await caller.run(get_provider_detail, id)
+    return await caller.run_command(
+        get_provider_detail, provider_status.suspend_provider, id, body.reason
+    )
 
 
 @router.post("/staff/providers/{id}/reinstate")
 async def reinstate_provider(caller: StaffCaller, id: UUID) -> StaffProviderDetail:
-    await caller.run(provider_status.reinstate_provider, id)
-    return await caller.run(get_provider_detail, id)
+    return await caller.run_command(get_provider_detail, provider_status.reinstate_provider, id)
 
 
 @router.get("/staff/deletion-requests")

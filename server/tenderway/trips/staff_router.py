@@ -25,20 +25,19 @@ async def list_track_points(
 async def record_step_as_staff(
     caller: StaffCaller, id: UUID, body: StaffStepInput
 ) -> StaffAppointment:
-    await caller.run(steps.record_step_as_staff, id, body)
-    return await caller.run(get_appointment_detail, id)
+    return await caller.run_command(get_appointment_detail, steps.record_step_as_staff, id, body)
 
 
 @router.post("/staff/appointments/{id}/vehicle")
 async def change_vehicle_as_staff(
     caller: StaffCaller, id: UUID, body: StaffVehicleChange
 ) -> StaffAppointment:
-    await caller.run(vehicle_changes.change_vehicle_as_staff, id, body)
-    return await caller.run(get_appointment_detail, id)
+    return await caller.run_command(
+        get_appointment_detail, vehicle_changes.change_vehicle_as_staff, id, body
+    )
 
 
 @router.post("/staff/appointments/{id}/late-steps-review")
 async def review_late_steps(caller: StaffCaller, id: UUID) -> StaffAppointment:
     """Clears the `steps_after_cancellation` attention reason."""
-    await caller.run(steps.review_late_steps, id)
-    return await caller.run(get_appointment_detail, id)
+    return await caller.run_command(get_appointment_detail, steps.review_late_steps, id)
