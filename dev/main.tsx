@@ -5,6 +5,7 @@ import { createControls } from './controls/createControls';
 import { createDeviceStore } from './device/deviceStore';
 import { SystemUi } from './device/SystemUi';
 import { installTextScale } from './device/textScale';
+import { installWallClock } from './device/wallClock';
 import {
   API_URL,
   PREVIEW_READY_EVENT,
@@ -25,6 +26,7 @@ const { offsetSeconds } = await devApi
   .getClock()
   .catch(() => ({ offsetSeconds: 0 }));
 device.setState({ clockOffsetMs: offsetSeconds * SECOND_MS });
+installWallClock(device);
 
 const standIns = createStandIns(device, API_URL);
 const services = createServices(standIns);

@@ -51,7 +51,7 @@ test.each([
     jest.replaceProperty(Platform, 'OS', 'android');
     mockIsLocationServiceEnabled = isEnabled;
 
-    await launcher.openSettings();
+    await launcher.openLocationSettings();
 
     expect(openedUrl).toBe(expectedUrl);
   },

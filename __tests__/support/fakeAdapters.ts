@@ -72,8 +72,10 @@ class FakeLocalNotifications {
   /** The payload of a tap that launches the app. */
   launchPayload: string | null = null;
   readonly taps = new Emitter<string>();
+  isPermitted = true;
 
-  requestPermission = async () => true;
+  requestPermission = async () => this.isPermitted;
+  hasPermission = async () => this.isPermitted;
   show = async (notification: LocalNotification) => {
     this.shown.push(notification);
   };
@@ -108,7 +110,8 @@ export function createFakeAdapters() {
     keepAwake: new FakeKeepAwake(),
     localNotifications,
     launcher: {
-      openSettings: jest.fn(async () => {}),
+      openAppSettings: jest.fn(async () => {}),
+      openLocationSettings: jest.fn(async () => {}),
       openDialer: jest.fn(async () => {}),
       openDirections: jest.fn(async () => {}),
     },

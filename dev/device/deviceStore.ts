@@ -11,6 +11,7 @@ import type { Coordinate } from '../../src/types/geo';
 /** What a real phone keeps when the app restarts. */
 export interface DeviceSettings {
   isOnline: boolean;
+  areNotificationsAllowed: boolean;
   locationPermission: LocationPermission;
   isLocationServiceEnabled: boolean;
   locationAccuracyM: number;
@@ -41,6 +42,7 @@ const CENTRAL_PHOENIX = { lat: 33.4806, lng: -112.1 };
 
 const INITIAL_STATE: DeviceState = {
   isOnline: true,
+  areNotificationsAllowed: true,
   locationPermission: 'always',
   isLocationServiceEnabled: true,
   locationAccuracyM: 8,
@@ -60,6 +62,7 @@ const INITIAL_STATE: DeviceState = {
 function selectSettings(state: DeviceState): DeviceSettings {
   return {
     isOnline: state.isOnline,
+    areNotificationsAllowed: state.areNotificationsAllowed,
     locationPermission: state.locationPermission,
     isLocationServiceEnabled: state.isLocationServiceEnabled,
     locationAccuracyM: state.locationAccuracyM,

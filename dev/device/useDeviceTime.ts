@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 
+import { getRealTimeMs } from './wallClock';
+
 /** Returns the simulated phone's time and re-renders every second. */
 export function useDeviceTime(clockOffsetMs: number): Date {
-  const [nowMs, setNowMs] = useState(Date.now);
+  const [nowMs, setNowMs] = useState(getRealTimeMs);
   useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    const timer = setInterval(() => setNowMs(getRealTimeMs()), 1000);
     return () => clearInterval(timer);
   }, []);
   return new Date(nowMs + clockOffsetMs);

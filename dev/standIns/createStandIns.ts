@@ -11,7 +11,7 @@ import { createLocation } from './location';
 import { createNetwork } from './network';
 import { StreetGridMap } from './StreetGridMap';
 import {
-  createClock,
+  clock,
   createKeepAwake,
   createLauncher,
   createLifecycle,
@@ -28,7 +28,7 @@ export function createStandIns(device: DeviceStore, apiUrl: string) {
     apiUrl,
     devicePlatform: 'ios' as const,
     deviceLocale: navigator.language,
-    clock: createClock(device),
+    clock,
     createUuid: () => createUuidV4(),
     storage: AsyncStorage,
     tokenStorage,

@@ -11,6 +11,8 @@ export function createLocalNotifications(
 ): LocalNotificationsStandIn {
   const openListeners = new Set<(payload: string) => void>();
 
+  const hasPermission = async () => device.getState().areNotificationsAllowed;
+
   function listOtherNotifications(notificationId: string) {
     return device
       .getState()
@@ -18,8 +20,12 @@ export function createLocalNotifications(
   }
 
   return {
-    requestPermission: async () => true,
+    requestPermission: hasPermission,
+    hasPermission,
     async show(notification) {
+      if (!device.getState().areNotificationsAllowed) {
+        return;
+      }
       device.setState({
         notifications: [
           notification,

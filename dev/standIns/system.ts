@@ -7,12 +7,11 @@ import type {
 import { subscribeToKey } from '../device/deviceStore';
 import type { DeviceStore, Launch } from '../device/deviceStore';
 
-export function createClock(device: DeviceStore): DeviceClock {
-  return {
-    getWallTimeMs: () => Date.now() + device.getState().clockOffsetMs,
-    getMonotonicTimeMs: () => Date.now() + device.getState().clockOffsetMs,
-  };
-}
+/** `installWallClock` adds the simulated phone's offset to `Date.now`. */
+export const clock: DeviceClock = {
+  getWallTimeMs: () => Date.now(),
+  getMonotonicTimeMs: () => Date.now(),
+};
 
 export function createLifecycle(device: DeviceStore): AppLifecycle {
   return {
@@ -39,7 +38,8 @@ export function createLauncher(device: DeviceStore): Launcher {
     }));
   }
   return {
-    openSettings: () => recordLaunch('settings', 'Tenderway'),
+    openAppSettings: () => recordLaunch('settings', 'Tenderway'),
+    openLocationSettings: () => recordLaunch('settings', 'Location'),
     openDialer: phoneNumber => recordLaunch('dialer', phoneNumber),
     openDirections: ({ lat, lng }) =>
       recordLaunch('directions', `${lat},${lng}`),

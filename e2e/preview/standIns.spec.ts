@@ -49,3 +49,16 @@ test('driving moves the phone by the requested distance', async ({
     200,
   );
 });
+
+test('Date.now follows the phone’s clock', async ({
+  devApi,
+  page,
+  preview,
+}) => {
+  const { offsetSeconds } = await devApi.advanceClock(3 * 24 * 3600);
+  await preview.open();
+
+  const phoneTimeMs = await page.evaluate(() => Date.now());
+
+  expect(phoneTimeMs - Date.now()).toBeCloseTo(offsetSeconds * 1000, -5);
+});

@@ -53,6 +53,10 @@ export class Preview {
     return this.setState({ isInForeground });
   }
 
+  setNotificationsAllowed(areNotificationsAllowed: boolean) {
+    return this.setState({ areNotificationsAllowed });
+  }
+
   setLocationPermission(locationPermission: LocationPermission) {
     return this.setState({ locationPermission });
   }

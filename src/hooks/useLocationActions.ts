@@ -7,7 +7,8 @@ import { useServices } from './useServices';
 export function useLocationActions() {
   const { trips, adapters } = useServices();
   const hasRequestedBackgroundAccess = useRef(false);
-  const openSettings = () => runInBackground(adapters.launcher.openSettings());
+  const openSettings = () =>
+    runInBackground(adapters.launcher.openLocationSettings());
 
   // The system shows its upgrade prompt only once, so a repeated request opens the settings.
   function requestBackgroundAccess() {

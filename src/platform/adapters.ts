@@ -54,13 +54,17 @@ export interface LocalNotification {
 
 export interface LocalNotifications {
   requestPermission(): Promise<boolean>;
+  /** Reads the permission without a prompt. */
+  hasPermission(): Promise<boolean>;
   show(notification: LocalNotification): Promise<void>;
   /** Reports each tap, including the one that launched the app. */
   onOpen(listener: (payload: string) => void): () => void;
 }
 
 export interface Launcher {
-  openSettings(): Promise<void>;
+  openAppSettings(): Promise<void>;
+  /** Opens the page that resolves the current location problem. */
+  openLocationSettings(): Promise<void>;
   openDialer(phoneNumber: string): Promise<void>;
   openDirections(destination: Coordinate): Promise<void>;
 }

@@ -25,6 +25,13 @@ export function PhoneSection({
         isOn={!state.isInForeground}
         onChange={isOn => device.setState({ isInForeground: !isOn })}
       />
+      <SwitchField
+        label="Allow notifications"
+        isOn={state.areNotificationsAllowed}
+        onChange={areNotificationsAllowed =>
+          device.setState({ areNotificationsAllowed })
+        }
+      />
       <div className="field">
         End the app and open it again
         <button onClick={onRestart}>Restart</button>

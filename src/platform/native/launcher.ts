@@ -4,7 +4,9 @@ import { TenderwayDevice } from '../../../modules/tenderway-device';
 import type { Launcher } from '../adapters';
 
 export const launcher: Launcher = {
-  async openSettings() {
+  openAppSettings: () => Linking.openSettings(),
+
+  async openLocationSettings() {
     // The app's own settings page has no switch for the phone's location.
     if (
       Platform.OS === 'android' &&

@@ -15,6 +15,8 @@ export const localNotifications: LocalNotifications = {
     }
     return TenderwayDevice.areNotificationsEnabled();
   },
+  hasPermission: () => TenderwayDevice.areNotificationsEnabled(),
+
   show: ({ id, title, body, payload }) =>
     TenderwayDevice.showNotification(id, title, body, payload),
   onOpen(listener) {

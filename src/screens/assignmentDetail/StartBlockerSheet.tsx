@@ -61,7 +61,7 @@ export function StartBlockerSheet({
       action={
         isFirstRequest
           ? { label: t('location.continue'), onPress: onRequestAccess }
-          : { label: t('location.openSettings'), onPress: closeAndOpenSettings }
+          : { label: t('common.openSettings'), onPress: closeAndOpenSettings }
       }
       secondaryAction={
         isFirstRequest

@@ -23,7 +23,7 @@ export function LocationNotice() {
           problem === 'undetermined'
             ? { label: t('location.continue'), onPress: actions.requestAccess }
             : {
-                label: t('location.openSettings'),
+                label: t('common.openSettings'),
                 onPress: actions.openSettings,
               }
         }

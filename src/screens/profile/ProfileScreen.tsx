@@ -15,6 +15,7 @@ import { joinParts } from '../../i18n/quantityFormats';
 import { spacing } from '../../theme/tokens';
 import { DeletionRow } from './DeletionRow';
 import { IdentityCard } from './IdentityCard';
+import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 import { NotificationSettings } from './NotificationSettings';
 import { SignOutRow } from './SignOutRow';
 
@@ -30,6 +31,7 @@ export function ProfileScreen() {
       <PageHeading title={t('tabs.Profile')} subtitle={t('profile.subtitle')} />
       <Divider />
       <ScrollBody contentContainerStyle={styles.content}>
+        <NotificationPermissionNotice />
         <IdentityCard />
         <Card hasRows>
           {(serviceTypes.includes('transport') ||
