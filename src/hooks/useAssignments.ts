@@ -8,6 +8,14 @@ export function useAssignments(segment: AssignmentSegment) {
   return useInfiniteQuery(useServices().queries.assignments(segment));
 }
 
+/** Keeps the upcoming assignments cached, so a trip can start offline without a visit to their tab. */
+export function useUpcomingAssignmentsSync(): void {
+  useInfiniteQuery({
+    ...useServices().queries.assignments('upcoming'),
+    notifyOnChangeProps: [],
+  });
+}
+
 export function useAssignment(appointmentId: string) {
   return useQuery(useServices().queries.assignment(appointmentId));
 }

@@ -1,6 +1,8 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
-import type { BidInput } from '../types/api';
+import { type CachedItem, findCachedItem } from '../services/queries/listCache';
+import { queryKeys } from '../services/queries/queryKeys';
+import type { BidInput, BidWithOffer, OfferSummary } from '../types/api';
 import { useServices } from './useServices';
 
 export function useOffers() {
@@ -13,6 +15,26 @@ export function useOfferCounts() {
 
 export function useOffer(appointmentId: string) {
   return useQuery(useServices().queries.offer(appointmentId));
+}
+
+/** Returns the offer's row in the cached Open or My bids list. It sends no request. */
+export function useListedOffer(
+  appointmentId: string,
+): CachedItem<OfferSummary> | undefined {
+  const { queryClient } = useServices();
+  const isMatch = (row: { appointmentId: string }) =>
+    row.appointmentId === appointmentId;
+  const offer = findCachedItem<OfferSummary>(
+    queryClient,
+    queryKeys.offerList,
+    isMatch,
+  );
+  const bid = findCachedItem<BidWithOffer>(
+    queryClient,
+    queryKeys.bids,
+    isMatch,
+  );
+  return offer ?? (bid && { ...bid, item: bid.item.offer });
 }
 
 export function useBids() {

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 
+import { useUpcomingAssignmentsSync } from '../hooks/useAssignments';
 import { useNotificationStore } from '../hooks/useNotifications';
 import { AssignmentsScreen } from '../screens/assignments/AssignmentsScreen';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
@@ -33,6 +34,7 @@ function useTappedNotification() {
 
 export function TabNavigator() {
   useTappedNotification();
+  useUpcomingAssignmentsSync();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

@@ -1,37 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { BID_APPEARANCES } from '../../components/appearances';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { DetailRow } from '../../components/DetailRow';
-import { SplitRow } from '../../components/SplitRow';
 import { useVehicles } from '../../hooks/useVehicles';
 import { formatVehicleWithPlate } from '../../i18n/appointmentFormats';
 import type { Bid, OfferSummary } from '../../types/api';
-import { formatUsd } from '../../utils/money';
-import { BidRate } from './BidRate';
+import { BidAmount } from './BidAmount';
 
 export function BidSummary({ offer, bid }: { offer: OfferSummary; bid: Bid }) {
   const { t } = useTranslation();
   const vehicle = useVehicles().data?.find(({ id }) => id === bid.vehicleId);
   return (
     <Card>
-      <SplitRow>
-        <AppText variant="label" role="heading">
-          {t('bid.amount')}
-        </AppText>
-        <Chip
-          {...BID_APPEARANCES[bid.status]}
-          label={t(`bid.statuses.${bid.status}`)}
-        />
-      </SplitRow>
-      <SplitRow align="baseline">
-        <AppText variant="display" isNumeric>
-          {formatUsd(bid.amountCents)}
-        </AppText>
-        <BidRate offer={offer} amountCents={bid.amountCents} />
-      </SplitRow>
+      <BidAmount
+        offer={offer}
+        status={bid.status}
+        amountCents={bid.amountCents}
+      />
       {vehicle && (
         <DetailRow
           label={t('bid.vehicle')}

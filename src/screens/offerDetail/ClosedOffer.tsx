@@ -2,15 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ActionDock } from '../../components/ActionDock';
-import { AreaStops } from '../../components/AppointmentStops';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { FactChips } from '../../components/FactChips';
-import { OfferStateChip } from '../../components/OfferStateChip';
-import { ScheduleHeader } from '../../components/ScheduleHeader';
 import { ScrollBody } from '../../components/ScrollBody';
 import type { Offer } from '../../types/api';
 import { BidSummary } from './BidSummary';
+import { OfferSummaryCard } from './OfferSummaryCard';
 import { OutcomeNotice } from './OutcomeNotice';
 
 /** An awarded, cancelled or expired offer, whose addresses the server no longer sends. */
@@ -22,13 +18,7 @@ export function ClosedOffer({ offer }: { offer: Offer }) {
     <>
       <ScrollBody>
         <OutcomeNotice offer={offer} />
-        <Card>
-          <ScheduleHeader appointment={offer}>
-            <OfferStateChip offer={offer} />
-          </ScheduleHeader>
-          <FactChips facts={offer} isComplete />
-          <AreaStops facts={offer} />
-        </Card>
+        <OfferSummaryCard offer={offer} />
         {bid && <BidSummary offer={offer} bid={bid} />}
       </ScrollBody>
       <ActionDock>

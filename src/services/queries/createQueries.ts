@@ -7,7 +7,7 @@ import {
 
 import type { Assignment, AssignmentSegment } from '../../types/api';
 import type { Api } from '../api';
-import { getCachedItems, type Page } from './listCache';
+import { findCachedItem, type Page } from './listCache';
 import { queryKeys } from './queryKeys';
 
 type FetchPage<Item> = (cursor?: string) => Promise<Page<Item>>;
@@ -43,6 +43,24 @@ export type Queries = ReturnType<typeof createQueries>;
 
 /** Options for `useQuery` and `useInfiniteQuery`, one function per resource. */
 export function createQueries(api: Api, queryClient: QueryClient) {
+  function findListedAssignment(id: string) {
+    return findCachedItem<Assignment>(
+      queryClient,
+      queryKeys.assignmentLists,
+      assignment => assignment.id === id,
+    );
+  }
+
+  /** Also updates the cached details that no screen refetches, which would be outdated offline. */
+  async function fetchAssignments(segment: AssignmentSegment, cursor?: string) {
+    const page = await api.listAssignments(segment, cursor);
+    for (const assignment of page.items) {
+      const queryKey = queryKeys.assignment(assignment.id);
+      queryClient.setQueriesData({ queryKey, type: 'inactive' }, assignment);
+    }
+    return page;
+  }
+
   return {
     offers: () => defineList(queryKeys.offerList, api.listOffers),
     offerCounts: () => defineQuery(queryKeys.offerCounts, api.getOfferCounts),
@@ -54,18 +72,15 @@ export function createQueries(api: Api, queryClient: QueryClient) {
 
     assignments: (segment: AssignmentSegment) =>
       defineList(queryKeys.assignmentList(segment), cursor =>
-        api.listAssignments(segment, cursor),
+        fetchAssignments(segment, cursor),
       ),
     /** Starts from a list's copy, so a trip can be run without ever opening it online. */
     assignment: (id: string) =>
       queryOptions({
         ...defineQuery(queryKeys.assignment(id), () => api.getAssignment(id)),
         staleTime: 0,
-        initialData: () =>
-          getCachedItems<Assignment>(
-            queryClient,
-            queryKeys.assignmentLists,
-          ).find(assignment => assignment.id === id),
+        initialData: () => findListedAssignment(id)?.item,
+        initialDataUpdatedAt: () => findListedAssignment(id)?.updatedAtMs,
       }),
 
     invoices: () => defineList(queryKeys.invoiceList, api.listInvoices),

@@ -22,6 +22,29 @@ export function getCachedItems<Item>(
     .flatMap(page => page.items);
 }
 
+export interface CachedItem<Item> {
+  item: Item;
+  /** The `dataUpdatedAt` of the list that holds `item`. */
+  updatedAtMs: number;
+}
+
+/** Returns the match from the most recently fetched list under `queryKey`. */
+export function findCachedItem<Item>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  isMatch: (item: Item) => boolean,
+): CachedItem<Item> | undefined {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey })
+    .flatMap(query =>
+      getCachedItems<Item>(queryClient, query.queryKey)
+        .filter(isMatch)
+        .map(item => ({ item, updatedAtMs: query.state.dataUpdatedAt })),
+    )
+    .sort((first, second) => second.updatedAtMs - first.updatedAtMs)[0];
+}
+
 /** Changes cached data without making it count as newer, or as valid if it was not. */
 export function updateCachedData<Data>(
   queryClient: QueryClient,
