@@ -1,7 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DOCK_COOLDOWN_MS } from '../config/ui';
+import { useCooldown } from '../hooks/useCooldown';
 import { createStylesHook } from '../theme/theme';
 import { COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -11,14 +14,16 @@ interface ActionDockProps extends PropsWithChildren {
   hint?: string;
 }
 
-/** Holds a screen's primary action at the bottom edge. */
+/** Holds a screen's primary action at the bottom edge. A double tap never reaches the next dock's. */
 export function ActionDock({ hint, children }: ActionDockProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCoolingDown = useCooldown(useIsFocused(), DOCK_COOLDOWN_MS);
   return (
     <View
       style={[
         styles.dock,
+        isCoolingDown && styles.inert,
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
@@ -46,4 +51,5 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  inert: { pointerEvents: 'none' },
 }));

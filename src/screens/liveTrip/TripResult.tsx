@@ -17,8 +17,6 @@ import { ReturnRideRow } from '../../components/ReturnRideRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SupportActions } from '../../components/SupportActions';
-import { STEP_COOLDOWN_MS } from '../../config/ui';
-import { useCooldown } from '../../hooks/useCooldown';
 import { useInvoice } from '../../hooks/useInvoices';
 import { useTripProgress } from '../../hooks/useTrip';
 import { formatPatientName } from '../../i18n/appointmentFormats';
@@ -38,7 +36,6 @@ export function TripResult({ assignment }: { assignment: Assignment }) {
   const navigation = useNavigation();
   const { status, invoiceId } = useTripProgress(assignment);
   const { title, message } = useResultText(assignment);
-  const isCoolingDown = useCooldown(status, STEP_COOLDOWN_MS);
 
   return (
     <Screen>
@@ -78,7 +75,6 @@ export function TripResult({ assignment }: { assignment: Assignment }) {
         {invoiceId !== null && (
           <Button
             label={t('assignment.viewInvoice')}
-            isInert={isCoolingDown}
             onPress={() =>
               navigation.dispatch(
                 StackActions.replace('InvoiceDetail', { invoiceId }),
@@ -89,7 +85,6 @@ export function TripResult({ assignment }: { assignment: Assignment }) {
         <Button
           variant={invoiceId === null ? 'primary' : 'text'}
           label={t('common.done')}
-          isInert={isCoolingDown}
           onPress={() => navigation.dispatch(StackActions.popToTop())}
         />
       </ActionDock>
