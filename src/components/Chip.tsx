@@ -22,7 +22,7 @@ export function Chip({ label, tone = 'neutral', icon, isNumeric }: ChipProps) {
   const { color, tint } = TONES[tone];
   return (
     <View style={[styles.chip, { backgroundColor: colors[tint] }]}>
-      {icon && <Icon name={icon} size={14} color={color} />}
+      {icon && <Icon name={icon} size={14} color={color} isInline />}
       <AppText variant="chip" color={color} isNumeric={isNumeric}>
         {label}
       </AppText>

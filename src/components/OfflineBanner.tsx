@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useFormatUpdatedAt } from '../hooks/useFormatUpdatedAt';
 import { useIsOnline } from '../hooks/useServices';
 import { createStylesHook } from '../theme/theme';
-import { spacing } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -18,7 +18,11 @@ export function OfflineBanner({ updatedAtMs }: { updatedAtMs?: number }) {
   return (
     <View role="alert" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-off-outline" size={18} color="warning" />
-      <AppText variant="label" color="warning">
+      <AppText
+        variant="label"
+        color="warning"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {updatedAtMs
           ? t('common.offlineSince', { time: formatUpdatedAt(updatedAtMs) })
           : t('common.offline')}

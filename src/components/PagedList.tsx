@@ -6,6 +6,7 @@ import {
   FlatList,
   type ListRenderItem,
   RefreshControl,
+  StyleSheet,
 } from 'react-native';
 
 import { LIST_INITIAL_ROW_COUNT, LIST_WINDOW_SCREEN_COUNT } from '../config/ui';
@@ -30,6 +31,8 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   /** The home bar's height, for a list that no tab bar covers. */
   bottomInset?: number;
+  /** Removes the gap between items, for rows that join into one card. */
+  hasJoinedRows?: boolean;
 }
 
 /** A virtualized list with pull to refresh, paging, and every state of its query. */
@@ -42,6 +45,7 @@ export function PagedList<Item>({
   emptyState,
   header,
   bottomInset = 0,
+  hasJoinedRows,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -111,13 +115,19 @@ export function PagedList<Item>({
           </>
         ) : undefined
       }
-      ListHeaderComponentStyle={{ gap: spacing.md }}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={items ? emptyState : <QueryFallback query={query} />}
       ListFooterComponent={query.hasNextPage && isOnline ? footer : undefined}
       contentContainerStyle={[
         bodyStyles.content,
+        hasJoinedRows && styles.joinedRows,
         { paddingBottom: spacing.lg + bottomInset },
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  joinedRows: { gap: 0 },
+});

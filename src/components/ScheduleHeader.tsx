@@ -2,13 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useClockValue } from '../hooks/useClockValue';
-import {
-  formatRelativeDay,
-  formatTime,
-  type ZoneAbbreviations,
-} from '../i18n/dateFormats';
-import { getDayOffset } from '../utils/time';
+import { useRelativeDay } from '../hooks/useRelativeDay';
+import { formatTime, type ZoneAbbreviations } from '../i18n/dateFormats';
 import { AppText } from './AppText';
 import { SplitRow } from './SplitRow';
 
@@ -23,14 +18,12 @@ interface ScheduleHeaderProps extends PropsWithChildren {
 export function ScheduleHeader({ appointment, children }: ScheduleHeaderProps) {
   const { t } = useTranslation();
   const { scheduledPickupAt, zoneAbbreviations } = appointment;
-  const dayOffset = useClockValue(nowMs =>
-    getDayOffset(scheduledPickupAt, nowMs),
-  );
+  const day = useRelativeDay(scheduledPickupAt);
   return (
     <SplitRow align="flex-start">
       <View style={styles.schedule}>
         <AppText variant="caption" color="textSecondary">
-          {formatRelativeDay(t, scheduledPickupAt, dayOffset)}
+          {day}
         </AppText>
         <AppText variant="figure">
           {formatTime(t, scheduledPickupAt, zoneAbbreviations)}

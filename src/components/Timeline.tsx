@@ -22,7 +22,7 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }) {
     <View role="list" style={styles.list}>
       {entries.map(({ label, state, detail }, index) => (
         <View key={index} accessible role="listitem" style={styles.entry}>
-          <Icon size={20} {...MARKERS[state]} />
+          <Icon isInline size={20} {...MARKERS[state]} />
           <View style={styles.text}>
             <SplitRow>
               <AppText

@@ -5,6 +5,7 @@ import type {
   Mobility,
   NotificationType,
   ServiceType,
+  Vehicle,
 } from '../types/api';
 import type { TrackingStatus } from '../stores/tripStore';
 import type { ChipAppearance } from './Chip';
@@ -23,6 +24,13 @@ export const MOBILITY_ICONS: Record<Mobility, IconName> = {
   wheelchair: 'wheelchair-accessibility',
   stretcher: 'bed-outline',
 };
+
+/** A vehicle has no body type, so one that carries a wheelchair or a stretcher is drawn as a van. */
+export function getVehicleIcon(vehicle: Vehicle): IconName {
+  return vehicle.wheelchairAccessible || vehicle.stretcherCapable
+    ? 'van-passenger'
+    : 'car-side';
+}
 
 export const STATUS_APPEARANCES: Appearances<AppointmentStatus> = {
   offered: { tone: 'neutral', icon: 'tag-outline' },

@@ -1,10 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import type { ToggleName } from '../services/notifications/notificationFeed';
 import { queryKeys } from '../services/queries/queryKeys';
-import type { NotificationPrefs } from '../types/api';
 import { useServices } from './useServices';
 
-export type ToggleName = Exclude<keyof NotificationPrefs, 'language'>;
+export type { ToggleName };
 
 export function useDevice() {
   return useQuery(useServices().queries.device());

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { SettingsState } from '../stores/settingsStore';
+import type { DistanceUnit } from '../stores/settingsStore';
 import type {
   AppointmentStatus,
   Assignment,
@@ -65,7 +65,7 @@ export function formatVehicleWithPlate(t: TFunction, vehicle: Vehicle): string {
 export function formatRideLength(
   t: TFunction,
   facts: AppointmentFacts,
-  unit: SettingsState['distanceUnit'],
+  unit: DistanceUnit,
 ): string | null {
   if (!hasRide(facts)) {
     return null;

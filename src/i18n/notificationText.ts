@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { SettingsState } from '../stores/settingsStore';
+import type { DistanceUnit } from '../stores/settingsStore';
 import type { InboxNotification } from '../types/api';
 import { hasRide } from '../utils/appointment';
 import { formatUsd } from '../utils/money';
@@ -10,7 +10,7 @@ import { formatDistance, joinParts } from './quantityFormats';
 export function formatNotification(
   t: TFunction,
   notification: InboxNotification,
-  unit: SettingsState['distanceUnit'],
+  unit: DistanceUnit,
 ): { title: string; body: string } {
   const { type, scheduledPickupAt, invoiceTotalCents } = notification;
   const service = t(`services.${notification.serviceType}`);
@@ -30,4 +30,19 @@ export function formatNotification(
     title: t(`notifications.${type}.title`, values),
     body: t(`notifications.${type}.body`, values),
   };
+}
+
+/** Like `formatNotification`, but an offer names its date only in the body. */
+export function formatInboxEntry(
+  t: TFunction,
+  notification: InboxNotification,
+  unit: DistanceUnit,
+): { title: string; body: string } {
+  const text = formatNotification(t, notification, unit);
+  if (notification.type !== 'offer') {
+    return text;
+  }
+  const distance =
+    hasRide(notification) && formatDistance(notification.estDistanceKm, unit);
+  return { title: t('inbox.newOffer'), body: joinParts(text.body, distance) };
 }

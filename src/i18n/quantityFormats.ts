@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { SettingsState } from '../stores/settingsStore';
+import type { DistanceUnit } from '../stores/settingsStore';
 import { formatUsd } from '../utils/money';
 import {
   DAY_MS,
@@ -9,8 +9,6 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '../utils/time';
-
-type DistanceUnit = SettingsState['distanceUnit'];
 
 const KM_PER_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 1.609344 };
 

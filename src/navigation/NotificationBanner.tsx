@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { NOTIFICATION_APPEARANCES } from '../components/appearances';
 import { IconButton } from '../components/IconButton';
-import { NotificationRow } from '../components/NotificationRow';
+import { InfoRow } from '../components/InfoRow';
 import { SlideIn } from '../components/SlideIn';
 import { Touchable } from '../components/Touchable';
 import { BANNER_DURATION_MS } from '../config/ui';
@@ -13,51 +14,55 @@ import { useSettings } from '../hooks/useServices';
 import { formatNotification } from '../i18n/notificationText';
 import { createStylesHook } from '../theme/theme';
 import { radius, shadows, spacing } from '../theme/tokens';
+import type { InboxNotification } from '../types/api';
 
-/** Shows a notification that arrives in the foreground, above every screen. */
-export function NotificationBanner() {
+function Banner({ notification }: { notification: InboxNotification }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { distanceUnit } = useSettings();
-  const { banner, setState } = useNotificationStore();
+  const { setState } = useNotificationStore();
+  const { title, body } = formatNotification(t, notification, distanceUnit);
 
   useEffect(() => {
-    if (!banner) {
-      return;
-    }
-    const { title, body } = formatNotification(t, banner, distanceUnit);
     AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
     const timer = setTimeout(
       () => setState({ banner: null }),
       BANNER_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [banner, setState, t, distanceUnit]);
+  }, [title, body, setState]);
 
   return (
-    banner && (
-      <SlideIn
-        key={banner.id}
-        fromOffset={-120}
-        style={[styles.banner, { top: insets.top + spacing.xs }]}
+    <SlideIn
+      fromOffset={-120}
+      style={[styles.banner, { top: insets.top + spacing.xs }]}
+    >
+      <Touchable
+        testID="notification-banner"
+        onPress={() => setState({ banner: null, opened: notification })}
+        style={styles.content}
       >
-        <Touchable
-          testID="notification-banner"
-          onPress={() => setState({ banner: null, opened: banner })}
-          style={styles.content}
-        >
-          <NotificationRow notification={banner} />
-        </Touchable>
-        <IconButton
-          variant="plain"
-          icon="close"
-          label={t('common.dismiss')}
-          onPress={() => setState({ banner: null })}
+        <InfoRow
+          {...NOTIFICATION_APPEARANCES[notification.type]}
+          title={title}
+          subtitle={body}
         />
-      </SlideIn>
-    )
+      </Touchable>
+      <IconButton
+        variant="plain"
+        icon="close"
+        label={t('common.dismiss')}
+        onPress={() => setState({ banner: null })}
+      />
+    </SlideIn>
   );
+}
+
+/** Shows a notification that arrives in the foreground, above every screen. */
+export function NotificationBanner() {
+  const { banner } = useNotificationStore();
+  return banner && <Banner key={banner.id} notification={banner} />;
 }
 
 const useStyles = createStylesHook(colors => ({

@@ -3,10 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '../platform/adapters';
 
+export type DistanceUnit = 'km' | 'mi';
+export type ThemeSetting = 'system' | 'light' | 'dark';
+
 export interface SettingsState {
-  theme: 'system' | 'light' | 'dark';
+  theme: ThemeSetting;
   language: 'system' | 'en' | 'es';
-  distanceUnit: 'km' | 'mi';
+  distanceUnit: DistanceUnit;
 }
 
 export type SettingsStore = StoreApi<SettingsState>;

@@ -27,7 +27,7 @@ function AssignmentDetail({ assignment }: { assignment: Assignment }) {
   const { status } = useTripProgress(assignment);
   const details = assignment.visibility === 'full' ? assignment : null;
   const hasEnded = isFinalStatus(status);
-  const isCalledOff = status === 'cancelled' || status === 'no_show';
+  const isCancelledOrNoShow = status === 'cancelled' || status === 'no_show';
 
   return (
     <>
@@ -63,7 +63,7 @@ function AssignmentDetail({ assignment }: { assignment: Assignment }) {
             <AppText selectable>{details.driverInstructions}</AppText>
           </Card>
         ) : null}
-        {hasReturnRide(assignment) && !isCalledOff && (
+        {hasReturnRide(assignment) && !isCancelledOrNoShow && (
           <Card>
             <ReturnRideRow facts={assignment} />
           </Card>

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { InfoRow } from '../../components/InfoRow';
 import { ScheduleHeader } from '../../components/ScheduleHeader';
+import { SplitRow } from '../../components/SplitRow';
 import { StatusChip } from '../../components/StatusChip';
 import { useSettings } from '../../hooks/useServices';
 import {
@@ -39,7 +40,6 @@ export function AssignmentSummary({
         icon="account"
         title={formatPatientName(t, assignment)}
         subtitle={formatPatientNeeds(t, assignment)}
-        trailing={<AssignmentAmount assignment={assignment} status={status} />}
       />
       {assignment.visibility === 'full' ? (
         <AddressStops facts={assignment} />
@@ -47,19 +47,22 @@ export function AssignmentSummary({
         <AreaStops facts={assignment} />
       )}
       <Divider />
-      <AppText variant="detail" color="textSecondary">
-        {joinParts(
-          t(`services.${assignment.serviceType}`),
-          hasRide(assignment) &&
-            t(
-              assignment.roundTrip
-                ? 'appointment.roundTrip'
-                : 'appointment.oneWay',
-            ),
-          formatRideLength(t, assignment, distanceUnit),
-          formatSessionLength(t, assignment),
-        )}
-      </AppText>
+      <SplitRow>
+        <AppText variant="detail" color="textSecondary">
+          {joinParts(
+            t(`services.${assignment.serviceType}`),
+            hasRide(assignment) &&
+              t(
+                assignment.roundTrip
+                  ? 'appointment.roundTrip'
+                  : 'appointment.oneWay',
+              ),
+            formatRideLength(t, assignment, distanceUnit),
+            formatSessionLength(t, assignment),
+          )}
+        </AppText>
+        <AssignmentAmount assignment={assignment} status={status} />
+      </SplitRow>
     </Card>
   );
 }

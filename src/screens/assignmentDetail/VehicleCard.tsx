@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getVehicleIcon } from '../../components/appearances';
 import { Card } from '../../components/Card';
 import { MenuRow } from '../../components/MenuRow';
 import { useHasPassed } from '../../hooks/useClockValue';
@@ -31,7 +32,7 @@ export function VehicleCard({ assignment, status }: VehicleCardProps) {
   return (
     <Card hasRows>
       <MenuRow
-        icon="van-passenger"
+        icon={getVehicleIcon(vehicle)}
         title={formatVehicleName(t, vehicle)}
         subtitle={
           status === 'awarded' ? `${vehicle.plate}\n${limit}` : vehicle.plate

@@ -1,47 +1,42 @@
+import moment from 'moment';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ListRenderItemInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ListCard } from '../../components/Card';
+import { AppText } from '../../components/AppText';
 import { MessageState } from '../../components/MessageState';
-import { NotificationRow } from '../../components/NotificationRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { useClockValue } from '../../hooks/useClockValue';
 import { useMarkRead, useNotifications } from '../../hooks/useNotifications';
-import { formatAge } from '../../i18n/quantityFormats';
-import { useOpenNotification } from '../../navigation/useOpenNotification';
-import { createStylesHook } from '../../theme/theme';
-import { radius } from '../../theme/tokens';
+import { usePagedItems } from '../../hooks/usePagedItems';
+import { useRelativeDay } from '../../hooks/useRelativeDay';
+import { spacing } from '../../theme/tokens';
 import type { InboxNotification } from '../../types/api';
+import { toPhoneIsoTime } from '../../utils/time';
+import { InboxRow } from './InboxRow';
 
-function InboxItem({ notification }: { notification: InboxNotification }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const openNotification = useOpenNotification();
-  const age = useClockValue(nowMs =>
-    formatAge(t, nowMs - Date.parse(notification.createdAt)),
-  );
+/** Compares calendar days in the phone's zone. */
+function isSameDay(
+  notification: InboxNotification,
+  neighbor: InboxNotification | undefined,
+): boolean {
   return (
-    <ListCard
-      testID={`notification-${notification.id}`}
-      onPress={() => openNotification(notification)}
+    neighbor !== undefined &&
+    moment(notification.createdAt).isSame(neighbor.createdAt, 'day')
+  );
+}
+
+function DayHeading({ isoTime }: { isoTime: string }) {
+  return (
+    <AppText
+      variant="label"
+      color="textSecondary"
+      role="heading"
+      style={styles.day}
     >
-      <NotificationRow
-        notification={notification}
-        footnote={age}
-        trailing={
-          notification.readAt === null && (
-            <View
-              role="img"
-              aria-label={t('inbox.unread')}
-              style={styles.dot}
-            />
-          )
-        }
-      />
-    </ListCard>
+      {useRelativeDay(toPhoneIsoTime(isoTime))}
+    </AppText>
   );
 }
 
@@ -49,8 +44,9 @@ export function InboxScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const query = useNotifications();
+  const notifications = usePagedItems(query);
   const markRead = useMarkRead();
-  const isLoaded = query.data !== undefined;
+  const isLoaded = notifications !== undefined;
 
   // Marking on exit keeps the unread dots visible while the list is open.
   useEffect(
@@ -58,13 +54,28 @@ export function InboxScreen() {
     [isLoaded, markRead],
   );
 
+  function renderItem({ item, index }: ListRenderItemInfo<InboxNotification>) {
+    const isFirstOfDay = !isSameDay(item, notifications?.[index - 1]);
+    return (
+      <>
+        {isFirstOfDay && <DayHeading isoTime={item.createdAt} />}
+        <InboxRow
+          notification={item}
+          isFirstOfDay={isFirstOfDay}
+          isLastOfDay={!isSameDay(item, notifications?.[index + 1])}
+        />
+      </>
+    );
+  }
+
   return (
     <Screen title={t('inbox.title')} updatedAtMs={query.dataUpdatedAt}>
       <PagedList
         testID="inbox-list"
         query={query}
         getKey={notification => notification.id}
-        renderItem={({ item }) => <InboxItem notification={item} />}
+        renderItem={renderItem}
+        hasJoinedRows
         bottomInset={insets.bottom}
         emptyState={
           <MessageState
@@ -78,11 +89,6 @@ export function InboxScreen() {
   );
 }
 
-const useStyles = createStylesHook(colors => ({
-  dot: {
-    width: 10,
-    height: 10,
-    borderRadius: radius.pill,
-    backgroundColor: colors.primary,
-  },
-}));
+const styles = StyleSheet.create({
+  day: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+});

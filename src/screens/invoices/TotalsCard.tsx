@@ -24,7 +24,7 @@ function Total({ status, cents, variant }: TotalProps) {
   return (
     <View accessible style={styles.total}>
       <View style={styles.label}>
-        <Icon name={icon} size={16} color={color} />
+        <Icon name={icon} size={16} color={color} isInline />
         <AppText variant="label" color={color}>
           {t(`invoices.totals.${status}`)}
         </AppText>

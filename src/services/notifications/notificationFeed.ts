@@ -19,10 +19,10 @@ const STORAGE_KEY = `${SESSION_KEY_PREFIX}notifications/v1`;
 /** More than one inbox page, which is all that `fetchMissed` reads. */
 const MAX_SEEN_ID_COUNT = 200;
 
-type Toggle = Exclude<keyof NotificationPrefs, 'language'>;
+export type ToggleName = Exclude<keyof NotificationPrefs, 'language'>;
 
 /** Awarded and cancelled notices have no toggle. */
-const TOGGLE_BY_TYPE: Record<NotificationType, Toggle | null> = {
+const TOGGLE_BY_TYPE: Record<NotificationType, ToggleName | null> = {
   offer: 'offers',
   bid_won: null,
   bid_lost: 'bidLost',
