@@ -3,10 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 import {
   pressCard,
   renderApp,
-  settle,
+  flushUpdates,
   waitSeconds,
 } from '../screens/renderApp';
 import { buildNotification } from '../support/fixtures';
+import { createTestServices } from '../support/testServices';
 
 test.each([
   ['offer', null, 'Offer'],
@@ -37,12 +38,24 @@ test('a notification tapped while signed out opens after the sign-in', async () 
   act(() => app.services.stores.notification.setState({ opened }));
 
   await act(() => app.signIn());
-  await settle();
+  await flushUpdates();
 
   expect(screen.getByRole('heading', { name: 'Assignment' })).toBeOnTheScreen();
 });
 
-test('a banner leaves by itself', async () => {
+test('a tap that launches the app opens its screen', async () => {
+  const { adapters, services } = await createTestServices();
+  await services.dispose();
+  adapters.localNotifications.launchPayload = JSON.stringify(
+    buildNotification({ type: 'bid_won' }),
+  );
+
+  await renderApp({ adapters, isSignedIn: false });
+
+  expect(screen.getByRole('heading', { name: 'Assignment' })).toBeOnTheScreen();
+});
+
+test('a banner closes after 6 seconds', async () => {
   const { services } = await renderApp();
   const banner = buildNotification();
   act(() => services.stores.notification.setState({ banner }));

@@ -13,6 +13,7 @@ import {
   getButton,
   pressButton,
   pressCard,
+  pressDockButton,
   pressTab,
   renderApp,
   waitSeconds,
@@ -47,6 +48,14 @@ describe('2 seconds before the trip may start', () => {
   });
 });
 
+test('the second tap of a double tap does not start the trip', async () => {
+  await openAssignment(buildAssignment());
+
+  await pressButton('Start trip');
+
+  expect(screen.queryByTestId('tracking-indicator')).toBeNull();
+});
+
 test('the vehicle locks when its change limit passes', async () => {
   await openAssignment(
     buildAssignment({ vehicleChangeAllowedUntil: getTimeIn(SECOND_MS) }),
@@ -62,7 +71,7 @@ test('the use of location is explained before the system prompt', async () => {
   const { adapters } = await openAssignment(buildAssignment());
   adapters.location.access.permission = 'undetermined';
 
-  await pressButton('Start trip');
+  await pressDockButton('Start trip');
 
   expect(screen.getByText('Share your location during jobs')).toBeOnTheScreen();
   expect(adapters.location.access.permission).toBe('undetermined');
@@ -72,7 +81,7 @@ test('a dismissed system prompt leads to the settings prompt', async () => {
   const { adapters } = await openAssignment(buildAssignment());
   adapters.location.access.permission = 'undetermined';
   adapters.location.promptAnswer = 'undetermined';
-  await pressButton('Start trip');
+  await pressDockButton('Start trip');
 
   await pressButton('Continue');
 
@@ -105,4 +114,21 @@ test('a redacted assignment shows no address, and says why', async () => {
 
   expect(screen.queryByText('18 Saguaro Lane')).toBeNull();
   expect(screen.getByText(/hidden 30 days after/)).toBeOnTheScreen();
+});
+
+test("Directions opens the phone's maps app at the pickup", async () => {
+  const { adapters } = await openAssignment(buildAssignment());
+
+  await pressButton('Directions');
+
+  expect(adapters.launcher.openDirections).toHaveBeenCalledWith({
+    lat: 33.48,
+    lng: -112.1,
+  });
+});
+
+test('a round trip without a return time says that the patient will call', async () => {
+  await openAssignment(buildAssignment({ roundTrip: true }));
+
+  expect(screen.getByText('Return ride · Patient will call')).toBeOnTheScreen();
 });

@@ -5,8 +5,12 @@ import {
   getValidCents,
   validateBid,
 } from '../../src/screens/offerDetail/bidFormRules';
-import type { Overlap } from '../../src/types/api';
-import { buildOffer, buildVehicle, RULES } from '../support/fixtures';
+import {
+  buildOffer,
+  buildOverlap,
+  buildVehicle,
+  RULES,
+} from '../support/fixtures';
 
 const { t } = createI18n('en');
 const VALUES = { amount: '100', vehicleId: 'vehicle-1', note: '' };
@@ -15,16 +19,6 @@ const CONTEXT = {
   vehicles: [buildVehicle()],
   rules: RULES,
 };
-
-function buildOverlap(overrides: Partial<Overlap>): Overlap {
-  return {
-    ...buildOffer(),
-    kind: 'assignment',
-    vehicleId: null,
-    needsSameInterpreter: false,
-    ...overrides,
-  };
-}
 
 test.each([
   ['0.99', null],

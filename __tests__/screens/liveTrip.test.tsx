@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/utils/time';
-import { refuse } from '../support/fakeServer';
+import { createRefusalHandler } from '../support/fakeServer';
 import { FakeTrip } from '../support/fakeTrip';
 import { APPOINTMENT_ID, buildPage } from '../support/fixtures';
 import { createFakeServer } from '../support/testServices';
@@ -9,6 +9,7 @@ import {
   getButton,
   pressButton,
   pressCard,
+  pressDockButton,
   pressTab,
   renderApp,
   waitSeconds,
@@ -22,7 +23,7 @@ async function startTrip() {
   const app = await renderApp({ server });
   await pressTab('Assignments');
   await pressCard(`assignment-${APPOINTMENT_ID}`);
-  await pressButton('Start trip');
+  await pressDockButton('Start trip');
   act(() => app.adapters.location.move(0));
   await waitSeconds(1);
   return { ...app, trip };
@@ -103,9 +104,20 @@ test('offline, the indicator counts what waits to upload', async () => {
   );
 });
 
+test('offline with an empty queue, the indicator shows no count', async () => {
+  const app = await startTrip();
+  await waitSeconds(5);
+
+  await act(() => app.setOnline(false));
+
+  expect(screen.getByTestId('tracking-indicator')).toHaveTextContent(
+    /Offline$/,
+  );
+});
+
 test('a refused step is shown with its reason', async () => {
   const { server, trip } = await startTrip();
-  server.on(trip.stepRoute, refuse(409, 'step_out_of_order'));
+  server.on(trip.stepRoute, createRefusalHandler(409, 'step_out_of_order'));
 
   await pressButton('Arrived at pickup');
 
@@ -120,7 +132,7 @@ test('declining background location opens the settings only on the next request'
   await pressButton(/Allow all the time/);
   await pressButton(/Allow all the time/);
 
-  expect(adapters.launcher.openSettings).toHaveBeenCalledTimes(1);
+  expect(adapters.launcher.openLocationSettings).toHaveBeenCalledTimes(1);
 });
 
 test('the bar on the tabs returns to the running trip', async () => {
@@ -132,4 +144,18 @@ test('the bar on the tabs returns to the running trip', async () => {
   await pressCard('running-trip-bar');
 
   expect(getButton('Arrived at pickup')).toBeOnTheScreen();
+});
+
+test('signing out warns of the steps that are not uploaded', async () => {
+  const app = await startTrip();
+  await waitSeconds(5);
+  await act(() => app.setOnline(false));
+  await pressButton('Arrived at pickup');
+  await pressButton('Minimize trip');
+  await pressButton('Back');
+  await pressTab('Profile');
+
+  await pressButton(/Sign out/);
+
+  expect(screen.getByText(/^1 trip update hasn't uploaded/)).toBeOnTheScreen();
 });

@@ -2,11 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { BidInput, FullOffer, Vehicle } from '../../src/types/api';
 import { SECOND_MS } from '../../src/utils/time';
-import { fail, refuse } from '../support/fakeServer';
+import {
+  createFailureHandler,
+  createRefusalHandler,
+} from '../support/fakeServer';
 import {
   APPOINTMENT_ID,
   buildBid,
   buildOffer,
+  buildOverlap,
   buildPage,
   buildVehicle,
   getTimeIn,
@@ -17,6 +21,7 @@ import {
   getButton,
   pressButton,
   pressCard,
+  pressDockButton,
   pressTab,
   renderApp,
   waitSeconds,
@@ -47,7 +52,7 @@ async function openOffer(
 
 async function submitAmount(amount: string) {
   enterText('Your bid', amount);
-  await pressButton(/^Submit bid/);
+  await pressDockButton(/^Submit bid/);
 }
 
 test('a bid takes the card, the amount and Submit, with a fitting vehicle preselected', async () => {
@@ -68,7 +73,7 @@ test('a placed bid can be edited from its stored amount', async () => {
   await openOffer();
   await submitAmount('100');
 
-  await pressButton('Edit bid');
+  await pressDockButton('Edit bid');
 
   expect(screen.getByLabelText('Your bid')).toHaveDisplayValue('100.00');
 });
@@ -102,9 +107,15 @@ test('a round trip counts both ways in the rate per distance', async () => {
   expect(screen.getByText('$5.00 / km')).toBeOnTheScreen();
 });
 
+test('a vehicle that is booked at that time shows a warning', async () => {
+  await openOffer({ overlaps: [buildOverlap({ vehicleId: 'vehicle-1' })] });
+
+  expect(screen.getByText('This vehicle is already booked')).toBeOnTheScreen();
+});
+
 test('a bid that was not delivered keeps the typed amount', async () => {
   const { server } = await openOffer();
-  server.on(BID_ROUTE, fail('timeout'));
+  server.on(BID_ROUTE, createFailureHandler('timeout'));
 
   await submitAmount('100');
 
@@ -123,7 +134,7 @@ test('the form locks when the deadline passes', async () => {
 
 test("the form locks when the server's deadline has passed first", async () => {
   const { server } = await openOffer();
-  server.on(BID_ROUTE, refuse(409, 'bidding_closed'));
+  server.on(BID_ROUTE, createRefusalHandler(409, 'bidding_closed'));
 
   await submitAmount('100');
 
@@ -161,7 +172,7 @@ test('a lost bid leads back to the open offers', async () => {
   await pressTab('My bids');
   await pressCard(`offer-${APPOINTMENT_ID}`);
 
-  await pressButton('See open offers');
+  await pressDockButton('See open offers');
 
   expect(screen.getByRole('tab', { name: 'Open' })).toBeSelected();
 });

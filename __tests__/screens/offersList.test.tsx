@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AppText } from '../../src/components/AppText';
 import { MINUTE_MS } from '../../src/utils/time';
-import { type Handler, refuse } from '../support/fakeServer';
+import { type Handler, createRefusalHandler } from '../support/fakeServer';
 import { buildOffer, buildPage, getTimeIn } from '../support/fixtures';
 import { createFakeServer } from '../support/testServices';
-import { pressButton, renderApp, settle, waitSeconds } from './renderApp';
+import { pressButton, renderApp, flushUpdates, waitSeconds } from './renderApp';
 
 // Every text in the app renders through AppText, so its calls count all re-renders.
 jest.mock('../../src/components/AppText', () => ({
@@ -92,7 +92,7 @@ test('pulling the list down shows a new offer', async () => {
 
   const { refreshControl } = screen.getByTestId('offers-list').props;
   await act(() => refreshControl.props.onRefresh());
-  await settle();
+  await flushUpdates();
 
   expect(screen.getByTestId('offer-0')).toBeOnTheScreen();
 });
@@ -104,7 +104,9 @@ test('an empty list shows the empty state', async () => {
 });
 
 test('a failed load can be retried', async () => {
-  const { server } = await renderOffers(refuse(429, 'rate_limited'));
+  const { server } = await renderOffers(
+    createRefusalHandler(429, 'rate_limited'),
+  );
   server.on('GET /offers', () => buildPage(buildOffers(1)));
 
   await pressButton('Try again');

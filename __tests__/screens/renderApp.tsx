@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
+import { DOCK_COOLDOWN_MS } from '../../src/config/ui';
 import { createTestServices, type TestApp } from '../support/testServices';
 import { advanceSeconds, flushPromises } from '../support/timers';
 
@@ -11,14 +12,14 @@ jest.mock(
 
 /** Monday 9:00 AM UTC. */
 const START_TIME = new Date('2027-01-11T09:00:00Z');
-const SETTLE_ROUND_COUNT = 4;
+const FLUSH_ROUND_COUNT = 4;
 
 beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
 
 /** Lets pending requests and react-query's batched notifications finish, without moving the clock. */
-export function settle(): Promise<void> {
+export function flushUpdates(): Promise<void> {
   return act(async () => {
-    for (let round = 0; round < SETTLE_ROUND_COUNT; round += 1) {
+    for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
       await flushPromises();
       jest.advanceTimersByTime(0);
     }
@@ -27,7 +28,7 @@ export function settle(): Promise<void> {
 
 export async function waitSeconds(secondCount: number): Promise<void> {
   await act(() => advanceSeconds(secondCount));
-  await settle();
+  await flushUpdates();
 }
 
 /** Renders the whole app on the real services, with a fake phone and server. */
@@ -36,7 +37,7 @@ export async function renderApp(
 ): Promise<TestApp> {
   const app = await createTestServices(options);
   render(<App services={app.services} />);
-  await settle();
+  await flushUpdates();
   return app;
 }
 
@@ -46,18 +47,24 @@ export function getButton(name: string | RegExp) {
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(getButton(name));
-  await settle();
+  await flushUpdates();
+}
+
+/** Waits out the dock's cooldown first. */
+export async function pressDockButton(name: string | RegExp): Promise<void> {
+  act(() => jest.advanceTimersByTime(DOCK_COOLDOWN_MS));
+  await pressButton(name);
 }
 
 export async function pressTab(name: string): Promise<void> {
   fireEvent.press(screen.getByRole('tab', { name }));
-  await settle();
+  await flushUpdates();
 }
 
 export async function pressCard(testId: string): Promise<void> {
   fireEvent.press(screen.getByTestId(testId));
-  await settle();
-  await settle();
+  await flushUpdates();
+  await flushUpdates();
 }
 
 export function enterText(label: string, text: string): void {

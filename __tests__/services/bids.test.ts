@@ -1,4 +1,7 @@
-import { fail, refuse } from '../support/fakeServer';
+import {
+  createFailureHandler,
+  createRefusalHandler,
+} from '../support/fakeServer';
 import {
   APPOINTMENT_ID,
   buildBid,
@@ -39,7 +42,7 @@ test('a stored bid marks its offer in the cached list', async () => {
 
 test('a refused bid rejects with its code', async () => {
   const { server, submitBid } = await createBidder();
-  server.on(PUT_BID, refuse(409, 'bidding_closed'));
+  server.on(PUT_BID, createRefusalHandler(409, 'bidding_closed'));
 
   await expect(submitBid()).rejects.toMatchObject({ code: 'bidding_closed' });
 });
@@ -57,7 +60,7 @@ test('a bid made offline is not sent on reconnect', async () => {
 
 test('a bid that timed out is not sent again', async () => {
   const { server, submitBid } = await createBidder();
-  server.on(PUT_BID, fail('timeout'));
+  server.on(PUT_BID, createFailureHandler('timeout'));
 
   await Promise.allSettled([submitBid(), advanceSeconds(60)]);
 
@@ -66,14 +69,14 @@ test('a bid that timed out is not sent again', async () => {
 
 test('a bid that timed out succeeds if the server stored it', async () => {
   const { server, submitBid } = await createBidder();
-  server.on(PUT_BID, fail('timeout'));
+  server.on(PUT_BID, createFailureHandler('timeout'));
   server.on(GET_BID, () => buildBid());
 
   await expect(submitBid()).resolves.toBeUndefined();
 });
 
 test.each([
-  ['no bid', refuse(404, 'not_found')],
+  ['no bid', createRefusalHandler(404, 'not_found')],
   ['an earlier amount', () => buildBid({ amountCents: 9_000 })],
   ['an earlier vehicle', () => buildBid({ vehicleId: 'vehicle-2' })],
   ['an earlier note', () => buildBid({ note: 'Ramp van' })],
@@ -82,7 +85,7 @@ test.each([
   'a bid that timed out is not stored if the server has %s',
   async (_name, handler) => {
     const { server, submitBid } = await createBidder();
-    server.on(PUT_BID, fail('timeout'));
+    server.on(PUT_BID, createFailureHandler('timeout'));
     server.on(GET_BID, handler);
 
     await expect(submitBid()).rejects.toMatchObject({ outcome: 'notStored' });
@@ -91,15 +94,15 @@ test.each([
 
 test('the outcome is unknown if the follow-up read fails too', async () => {
   const { server, submitBid } = await createBidder();
-  server.on(PUT_BID, fail('timeout'));
-  server.on(GET_BID, fail('timeout'));
+  server.on(PUT_BID, createFailureHandler('timeout'));
+  server.on(GET_BID, createFailureHandler('timeout'));
 
   await expect(submitBid()).rejects.toMatchObject({ outcome: 'unknown' });
 });
 
 test('a withdrawal that timed out succeeds if the server stored it', async () => {
   const { services, server } = await createBidder();
-  server.on(DELETE_BID, fail('timeout'));
+  server.on(DELETE_BID, createFailureHandler('timeout'));
   server.on(GET_BID, () => buildBid({ status: 'withdrawn' }));
 
   await expect(

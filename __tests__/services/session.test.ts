@@ -1,6 +1,9 @@
 import { createServices } from '../../src/services/createServices';
 import { createFakeAdapters } from '../support/fakeAdapters';
-import { fail, refuse } from '../support/fakeServer';
+import {
+  createFailureHandler,
+  createRefusalHandler,
+} from '../support/fakeServer';
 import { buildAssignment, buildPage, buildProfile } from '../support/fixtures';
 import { createFakeServer, createTestServices } from '../support/testServices';
 import { flushPromises } from '../support/timers';
@@ -16,7 +19,10 @@ test('signing in loads the provider', async () => {
 
 test('a refused sign-in rejects with its code', async () => {
   const app = await createTestServices({ isSignedIn: false });
-  app.server.on('POST /auth/login', refuse(404, 'provider_not_onboarded'));
+  app.server.on(
+    'POST /auth/login',
+    createRefusalHandler(404, 'provider_not_onboarded'),
+  );
 
   await expect(app.signIn()).rejects.toMatchObject({
     code: 'provider_not_onboarded',
@@ -25,7 +31,7 @@ test('a refused sign-in rejects with its code', async () => {
 
 test('a sign-in whose profile request fails leaves no tokens', async () => {
   const app = await createTestServices({ isSignedIn: false });
-  app.server.on('GET /me', fail('timeout'));
+  app.server.on('GET /me', createFailureHandler('timeout'));
 
   await expect(app.signIn()).rejects.toMatchObject({ kind: 'timeout' });
 
@@ -83,7 +89,7 @@ test('an unreadable keychain opens Sign-in', async () => {
 
 test('a suspension ends the session on the next request', async () => {
   const { services, server } = await createTestServices();
-  server.on('GET /offers', refuse(403, 'account_suspended'));
+  server.on('GET /offers', createRefusalHandler(403, 'account_suspended'));
 
   await Promise.allSettled([services.api.listOffers(), flushPromises()]);
 

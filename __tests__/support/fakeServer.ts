@@ -15,7 +15,7 @@ export interface FakeRequest<Body = unknown> {
   accessToken: string | undefined;
 }
 
-/** Returns the response body, or throws what `refuse` or `fail` builds. */
+/** Returns the response body, or throws what `createRefusalHandler` or `createFailureHandler` builds. */
 export type Handler<Body = unknown> = (request: FakeRequest<Body>) => unknown;
 
 export class FakeResponse extends Error {
@@ -29,7 +29,7 @@ export class FakeResponse extends Error {
 }
 
 /** Returns a handler that answers with the API's error body. */
-export function refuse(
+export function createRefusalHandler(
   status: number,
   code: ErrorCode,
   fields?: Record<string, string>,
@@ -40,7 +40,7 @@ export function refuse(
 }
 
 /** Returns a handler that gives no response. */
-export function fail(kind: 'timeout' | 'network'): () => never {
+export function createFailureHandler(kind: 'timeout' | 'network'): () => never {
   return () => {
     throw new AxiosError(
       kind,
@@ -107,7 +107,7 @@ export class FakeServer {
 
   private async runHandler(config: InternalAxiosRequestConfig) {
     if (!this.isReachable) {
-      fail('network')();
+      createFailureHandler('network')();
     }
     const request = {
       route: `${config.method?.toUpperCase()} ${config.url}`,
@@ -121,7 +121,8 @@ export class FakeServer {
     };
     this.requests.push(request);
     const handler =
-      this.handlers.get(request.route) ?? refuse(404, 'not_found');
+      this.handlers.get(request.route) ??
+      createRefusalHandler(404, 'not_found');
     try {
       return { status: 200, data: await handler(request), hasServerTime: true };
     } catch (error) {

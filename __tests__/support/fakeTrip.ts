@@ -7,7 +7,7 @@ import type {
   PointInput,
   StepInput,
 } from '../../src/types/api';
-import { refuse, type FakeServer } from './fakeServer';
+import { createRefusalHandler, type FakeServer } from './fakeServer';
 import { APPOINTMENT_ID, buildAssignment } from './fixtures';
 
 /** The server's side of one trip: repeats change nothing, and steps must be in order. */
@@ -62,7 +62,7 @@ export class FakeTrip {
       if (this.status === STATUS_BEFORE_STEP[step.type]) {
         this.status = STATUS_AFTER_STEP[step.type];
       } else if (this.status !== 'cancelled') {
-        refuse(409, 'step_out_of_order')();
+        createRefusalHandler(409, 'step_out_of_order')();
       }
       this.steps.push(step);
       this.entries.push(step);

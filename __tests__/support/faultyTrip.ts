@@ -2,7 +2,11 @@ import { createServices } from '../../src/services/createServices';
 import type { QueueEntry } from '../../src/services/trips/tripStorage';
 import type { PointInput, StepInput } from '../../src/types/api';
 import { createFakeAdapters } from './fakeAdapters';
-import { fail, refuse, type Handler } from './fakeServer';
+import {
+  createFailureHandler,
+  createRefusalHandler,
+  type Handler,
+} from './fakeServer';
 import { FakeTrip } from './fakeTrip';
 import { MemoryStorage } from './memoryStorage';
 import { createFakeServer } from './testServices';
@@ -122,15 +126,15 @@ export class FaultyTrip {
       if (fault === 'expireToken') {
         this.tokenNumber += 1;
       } else if (fault === 'dropRequest') {
-        fail('network')();
+        createFailureHandler('network')();
       } else if (fault === 'serverError') {
-        refuse(503, 'service_unavailable')();
+        createRefusalHandler(503, 'service_unavailable')();
       }
       if (
         request.accessToken &&
         request.accessToken !== `access-${this.tokenNumber}`
       ) {
-        refuse(401, 'invalid_token')();
+        createRefusalHandler(401, 'invalid_token')();
       }
       const response = handler(request);
       if (fault === 'slowResponse') {
@@ -138,7 +142,9 @@ export class FaultyTrip {
           setTimeout(resolve, SLOW_RESPONSE_MS),
         );
       }
-      return fault === 'loseResponse' ? fail('timeout')() : response;
+      return fault === 'loseResponse'
+        ? createFailureHandler('timeout')()
+        : response;
     };
   }
 }

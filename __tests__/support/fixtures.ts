@@ -5,6 +5,7 @@ import type {
   FullOffer,
   InboxNotification,
   InvoiceDetail,
+  Overlap,
   ProviderProfile,
   Rules,
   Vehicle,
@@ -153,6 +154,16 @@ export function buildOffer(overrides?: Partial<FullOffer>): FullOffer {
     bidAmountCents: null,
     bid: null,
     overlaps: [],
+    ...overrides,
+  };
+}
+
+export function buildOverlap(overrides: Partial<Overlap>): Overlap {
+  return {
+    ...buildOffer(),
+    kind: 'assignment',
+    vehicleId: null,
+    needsSameInterpreter: false,
     ...overrides,
   };
 }

@@ -7,6 +7,11 @@ test('offer lists', async ({ app, preview, devApi, capture }) => {
   await capture('offers');
   await preview.setOnline(false);
   await capture('offers-offline');
+  await preview.page
+    .getByTestId(/^offer-/)
+    .first()
+    .click();
+  await capture('offer-offline-summary');
 
   await devApi.advanceClock(14 * 24 * 3600);
   await preview.setOnline(true);

@@ -45,6 +45,8 @@ test('expired patient data', async ({
   await expect(app.getButton('View invoice')).toBeVisible();
   await app.tap('Done');
   await devApi.advanceClock(31 * 24 * 3600);
+  // Offers expire before the sign-in, so their banners do not cover the screen.
+  await devApi.runJobs();
   await preview.signIn();
   await app.getTab('Assignments').click();
   await app.getTab('Past').click();

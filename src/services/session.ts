@@ -31,28 +31,30 @@ export function createSession(dependencies: Dependencies) {
   // A sign-in must not overlap the clean-up of the session before it.
   const serialize = createSerialExecutor();
 
-  async function activate(provider: ProviderProfile): Promise<void> {
+  async function activateProvider(provider: ProviderProfile): Promise<void> {
     await dependencies.startProviderServices(provider);
     store.setState({ status: 'signedIn', provider, signOutReason: null });
   }
 
-  async function clear(signOutReason: SignOutReason | null): Promise<void> {
+  async function clearSession(
+    signOutReason: SignOutReason | null,
+  ): Promise<void> {
     store.setState({ status: 'signedOut', provider: null, signOutReason });
     runInBackground(authenticator.replaceTokens(null));
     await dependencies.stopProviderServices();
     await removeKeys(storage, SESSION_KEY_PREFIX);
   }
 
-  function begin(tokens: Tokens): Promise<void> {
+  function beginSession(tokens: Tokens): Promise<void> {
     return serialize(async () => {
-      await clear(null);
+      await clearSession(null);
       try {
         await authenticator.replaceTokens(tokens);
         const provider = await api.getProfile();
         await writeJson(storage, PROVIDER_KEY, provider);
-        await activate(provider);
+        await activateProvider(provider);
       } catch (error) {
-        await clear(null);
+        await clearSession(null);
         throw error;
       }
     });
@@ -66,9 +68,9 @@ export function createSession(dependencies: Dependencies) {
     await authenticator.loadTokens();
     const provider = await readJson<ProviderProfile>(storage, PROVIDER_KEY);
     if (provider && authenticator.getTokens()) {
-      await activate(provider);
+      await activateProvider(provider);
     } else {
-      await clear(null);
+      await clearSession(null);
     }
   }
 
@@ -76,7 +78,7 @@ export function createSession(dependencies: Dependencies) {
   function end(reason: SignOutReason | null): Promise<void> {
     return serialize(async () => {
       if (store.getState().status === 'signedIn') {
-        await clear(reason);
+        await clearSession(reason);
       }
     });
   }
@@ -91,7 +93,7 @@ export function createSession(dependencies: Dependencies) {
       ),
 
     async signIn(email: string, password: string): Promise<void> {
-      await begin(await api.logIn({ email, password }));
+      await beginSession(await api.logIn({ email, password }));
     },
 
     async changePassword(
@@ -100,7 +102,7 @@ export function createSession(dependencies: Dependencies) {
       newPassword: string,
     ): Promise<void> {
       const body = { email, currentPassword, newPassword };
-      await begin(await api.changePassword(body));
+      await beginSession(await api.changePassword(body));
     },
 
     async signOut(): Promise<void> {

@@ -1,4 +1,7 @@
-import { fail, refuse } from '../../support/fakeServer';
+import {
+  createFailureHandler,
+  createRefusalHandler,
+} from '../../support/fakeServer';
 import { buildPage } from '../../support/fixtures';
 import { createTestServices } from '../../support/testServices';
 import { flushPromises } from '../../support/timers';
@@ -6,7 +9,9 @@ import { flushPromises } from '../../support/timers';
 async function createAppWithExpiredToken() {
   const app = await createTestServices();
   app.server.on('GET /offers', ({ accessToken }) =>
-    accessToken === 'access-2' ? buildPage([]) : refuse(401, 'invalid_token')(),
+    accessToken === 'access-2'
+      ? buildPage([])
+      : createRefusalHandler(401, 'invalid_token')(),
   );
   return app;
 }
@@ -35,7 +40,7 @@ test('simultaneous 401s share one refresh', async () => {
 
 test('a second 401 is not repeated', async () => {
   const { services, server } = await createTestServices();
-  server.on('GET /offers', refuse(401, 'invalid_token'));
+  server.on('GET /offers', createRefusalHandler(401, 'invalid_token'));
 
   await expect(services.api.listOffers()).rejects.toMatchObject({
     status: 401,
@@ -46,7 +51,7 @@ test('a second 401 is not repeated', async () => {
 
 test('a refused refresh ends the session as expired', async () => {
   const { services, server } = await createAppWithExpiredToken();
-  server.on('POST /auth/refresh', refuse(401, 'invalid_token'));
+  server.on('POST /auth/refresh', createRefusalHandler(401, 'invalid_token'));
 
   await Promise.allSettled([services.api.listOffers(), flushPromises()]);
 
@@ -57,10 +62,10 @@ test('a refused refresh ends the session as expired', async () => {
 });
 
 test.each([
-  ['a timeout', fail('timeout')],
-  ['a lost connection', fail('network')],
-  ['a 503', refuse(503, 'service_unavailable')],
-  ['a 429', refuse(429, 'rate_limited')],
+  ['a timeout', createFailureHandler('timeout')],
+  ['a lost connection', createFailureHandler('network')],
+  ['a 503', createRefusalHandler(503, 'service_unavailable')],
+  ['a 429', createRefusalHandler(429, 'rate_limited')],
 ])('%s during a refresh keeps the session', async (_name, handler) => {
   const { services, server } = await createAppWithExpiredToken();
   server.on('POST /auth/refresh', handler);

@@ -1,6 +1,10 @@
 import axios from 'axios';
 
-import { fail, FakeResponse, refuse } from '../../support/fakeServer';
+import {
+  createFailureHandler,
+  FakeResponse,
+  createRefusalHandler,
+} from '../../support/fakeServer';
 import { createTestServices } from '../../support/testServices';
 
 async function getOffersError(handler: () => never) {
@@ -19,7 +23,7 @@ test('a request times out after 15 seconds', async () => {
 
 test('a refusal carries its status, code and fields', async () => {
   const error = await getOffersError(
-    refuse(422, 'invalid_request', { cursor: 'is invalid' }),
+    createRefusalHandler(422, 'invalid_request', { cursor: 'is invalid' }),
   );
 
   expect(error).toMatchObject({
@@ -33,7 +37,9 @@ test('a refusal carries its status, code and fields', async () => {
 test.each(['timeout', 'network'] as const)(
   'a %s failure keeps its kind',
   async kind => {
-    expect(await getOffersError(fail(kind))).toMatchObject({ kind });
+    expect(await getOffersError(createFailureHandler(kind))).toMatchObject({
+      kind,
+    });
   },
 );
 

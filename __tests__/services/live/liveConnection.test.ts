@@ -1,4 +1,4 @@
-import { refuse } from '../../support/fakeServer';
+import { createRefusalHandler } from '../../support/fakeServer';
 import { createTestServices } from '../../support/testServices';
 import { advanceSeconds, flushPromises } from '../../support/timers';
 
@@ -79,7 +79,7 @@ test('close code 4401 reconnects with a refreshed token', async () => {
 
 test('close code 4401 ends a revoked session', async () => {
   const { server, services } = await createTestServices();
-  server.on('POST /auth/refresh', refuse(401, 'invalid_token'));
+  server.on('POST /auth/refresh', createRefusalHandler(401, 'invalid_token'));
 
   server.sockets[0]?.drop(4401);
   await flushPromises();

@@ -1,6 +1,6 @@
 import type { InboxNotification } from '../../../src/types/api';
 import { createFakeAdapters } from '../../support/fakeAdapters';
-import { fail } from '../../support/fakeServer';
+import { createFailureHandler } from '../../support/fakeServer';
 import {
   buildDevice,
   buildNotification,
@@ -166,7 +166,7 @@ describe('device registration', () => {
 
   test('sends no handle if notifications are denied', async () => {
     const adapters = createFakeAdapters();
-    adapters.localNotifications.requestPermission = async () => false;
+    adapters.localNotifications.isPermitted = false;
 
     const app = await createTestServices({ adapters });
 
@@ -186,7 +186,7 @@ describe('device registration', () => {
 
   test('is repeated after a failure', async () => {
     const server = createFakeServer();
-    server.on('PATCH /devices/me', fail('timeout'));
+    server.on('PATCH /devices/me', createFailureHandler('timeout'));
     await createTestServices({ server });
 
     await advanceSeconds(1);

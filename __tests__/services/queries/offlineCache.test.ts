@@ -2,7 +2,7 @@ import { MAX_CACHE_AGE_MS } from '../../../src/services/queries/cacheExpiry';
 import { MAX_PERSISTED_PAGE_COUNT } from '../../../src/services/queries/cachePersistence';
 import type { FullAssignment } from '../../../src/types/api';
 import { HOUR_MS } from '../../../src/utils/time';
-import { fail } from '../../support/fakeServer';
+import { createFailureHandler } from '../../support/fakeServer';
 import {
   APPOINTMENT_ID,
   buildAssignment,
@@ -53,7 +53,7 @@ test('an offline cold start shows the cached list', async () => {
 test('a failed refetch does not erase the stored list', async () => {
   const app = await cacheAssignment();
   const { queryClient, queries } = app.services;
-  app.server.on('GET /assignments', fail('timeout'));
+  app.server.on('GET /assignments', createFailureHandler('timeout'));
   await app.setOnline(true);
   await queryClient.prefetchInfiniteQuery({
     ...queries.assignments('past'),

@@ -1,4 +1,4 @@
-import { refuse } from '../../support/fakeServer';
+import { createRefusalHandler } from '../../support/fakeServer';
 import { FakeTrip } from '../../support/fakeTrip';
 import { advanceSeconds } from '../../support/timers';
 import {
@@ -14,7 +14,7 @@ describe('a refused step', () => {
     const app = await createTripScenario();
     app.server.on(
       app.serverTrip.stepRoute,
-      refuse(409, 'trip_start_too_early'),
+      createRefusalHandler(409, 'trip_start_too_early'),
     );
     await app.startTrip();
     return app;
@@ -81,7 +81,10 @@ describe('a refused step', () => {
 describe('refused points', () => {
   async function createTripWithRefusedPoint() {
     const app = await createRunningTrip();
-    app.server.on(app.serverTrip.pointRoute, refuse(422, 'invalid_request'));
+    app.server.on(
+      app.serverTrip.pointRoute,
+      createRefusalHandler(422, 'invalid_request'),
+    );
     await advanceSeconds(15);
     return app;
   }

@@ -1,4 +1,4 @@
-import { fail } from '../../support/fakeServer';
+import { createFailureHandler } from '../../support/fakeServer';
 import { advanceSeconds } from '../../support/timers';
 import {
   createRunningTrip,
@@ -123,7 +123,7 @@ describe('status', () => {
 
   test('is offline when uploads fail although the phone reports a connection', async () => {
     const app = await createRunningTrip();
-    app.server.on(app.serverTrip.pointRoute, fail('timeout'));
+    app.server.on(app.serverTrip.pointRoute, createFailureHandler('timeout'));
 
     await advanceSeconds(15);
 

@@ -1,4 +1,7 @@
-import { fail, refuse } from '../../support/fakeServer';
+import {
+  createFailureHandler,
+  createRefusalHandler,
+} from '../../support/fakeServer';
 import { FakeTrip } from '../../support/fakeTrip';
 import { buildProfile, RULES } from '../../support/fixtures';
 import { advanceSeconds } from '../../support/timers';
@@ -67,9 +70,9 @@ test('uploads do not wait for the phone to report a connection', async () => {
 });
 
 test.each([
-  ['timeouts', fail('timeout')],
-  ['500s', refuse(500, 'internal_error')],
-  ['429s', refuse(429, 'rate_limited')],
+  ['timeouts', createFailureHandler('timeout')],
+  ['500s', createRefusalHandler(500, 'internal_error')],
+  ['429s', createRefusalHandler(429, 'rate_limited')],
 ])('a step is still delivered after an hour of %s', async (_name, handler) => {
   const app = await createTripScenario();
   app.server.on(app.serverTrip.stepRoute, handler);
@@ -84,7 +87,7 @@ test.each([
 
 test('new points do not shorten the backoff', async () => {
   const app = await createRunningTrip();
-  app.server.on(app.serverTrip.pointRoute, fail('network'));
+  app.server.on(app.serverTrip.pointRoute, createFailureHandler('network'));
 
   await app.drive(300, 130);
 
@@ -96,7 +99,10 @@ test('new points do not shorten the backoff', async () => {
 test('a trip whose uploads keep failing does not delay the next one', async () => {
   const app = await createTripScenario();
   const nextTrip = new FakeTrip(app.server, 'appointment-2');
-  app.server.on(app.serverTrip.stepRoute, refuse(500, 'internal_error'));
+  app.server.on(
+    app.serverTrip.stepRoute,
+    createRefusalHandler(500, 'internal_error'),
+  );
   await app.startTrip();
   await app.finishTrip();
 
@@ -108,8 +114,14 @@ test('a trip whose uploads keep failing does not delay the next one', async () =
 describe('after a refused refresh', () => {
   async function createExpiredSession() {
     const app = await createRunningTrip();
-    app.server.on(app.serverTrip.stepRoute, refuse(401, 'invalid_token'));
-    app.server.on('POST /auth/refresh', refuse(401, 'invalid_token'));
+    app.server.on(
+      app.serverTrip.stepRoute,
+      createRefusalHandler(401, 'invalid_token'),
+    );
+    app.server.on(
+      'POST /auth/refresh',
+      createRefusalHandler(401, 'invalid_token'),
+    );
     await app.setOnline(false);
     await app.finishTrip();
     await app.setOnline(true);

@@ -62,16 +62,18 @@ export function startLiveUpdates(
   });
 
   /** After the background or a network change, a socket may be dead without having closed. */
-  function reconnectIf(isReachable: boolean): void {
+  function reconnectIfReachable(isReachable: boolean): void {
     if (isReachable) {
       connection.reconnect();
       runInBackground(trips.uploadQueuedData());
     }
   }
 
-  const unsubscribeFromLifecycle = adapters.lifecycle.subscribe(reconnectIf);
+  const unsubscribeFromLifecycle =
+    adapters.lifecycle.subscribe(reconnectIfReachable);
   const unsubscribeFromConnection = dependencies.stores.connection.subscribe(
-    (state, previous) => reconnectIf(state.isOnline && !previous.isOnline),
+    (state, previous) =>
+      reconnectIfReachable(state.isOnline && !previous.isOnline),
   );
 
   return () => {
