@@ -9,7 +9,7 @@ import type {
 import type { Coordinate } from '../../src/types/geo';
 
 /** What a real phone keeps when the app restarts. */
-export interface DeviceSettings {
+interface DeviceSettings {
   isOnline: boolean;
   areNotificationsAllowed: boolean;
   locationPermission: LocationPermission;

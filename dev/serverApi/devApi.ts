@@ -12,7 +12,7 @@ export interface DraftOptions {
   deadlineInMinutes?: number;
 }
 
-export interface Email {
+interface Email {
   to: string;
   subject: string;
   body: string;

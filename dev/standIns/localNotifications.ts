@@ -1,7 +1,7 @@
 import type { LocalNotifications } from '../../src/platform/adapters';
 import type { DeviceStore } from '../device/deviceStore';
 
-export interface LocalNotificationsStandIn extends LocalNotifications {
+interface LocalNotificationsStandIn extends LocalNotifications {
   /** Acts as a tap: opens the app and reports the notification's payload. */
   openNotification(notificationId: string): void;
 }

@@ -9,7 +9,7 @@ import type { DeviceState, DeviceStore } from '../device/deviceStore';
 const FIX_INTERVAL_MS = 1000;
 const APPROXIMATE_ACCURACY_M = 3000;
 
-export interface LocationStandIn extends LocationAdapter {
+interface LocationStandIn extends LocationAdapter {
   /** Delivers the device's position to every watcher now. */
   emitFix(): void;
 }

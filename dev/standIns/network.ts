@@ -5,7 +5,7 @@ import { sleep } from '../sleep';
 
 const DRAIN_TIMEOUT_MS = 1000;
 
-export interface NetworkStandIn extends NetworkState {
+interface NetworkStandIn extends NetworkState {
   /** Runs `action` with no request of the app in flight. New requests wait. */
   runBetweenRequests(action: () => Promise<void>): Promise<void>;
 }

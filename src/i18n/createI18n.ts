@@ -4,7 +4,7 @@ import type { SettingsState } from '../stores/settingsStore';
 import en from './translations/en.json';
 import es from './translations/es.json';
 
-export type Language = Exclude<SettingsState['language'], 'system'>;
+type Language = Exclude<SettingsState['language'], 'system'>;
 
 /** The type makes a key that is missing from a language a compile error. */
 const RESOURCES: Record<Language, { translation: typeof en }> = {

@@ -25,8 +25,6 @@ function isSameBid(bid: Bid, input: BidInput): boolean {
   );
 }
 
-export type Bids = ReturnType<typeof createBids>;
-
 /** A bid is a price commitment, so it is sent once, now, or not at all. */
 export function createBids(
   api: Api,

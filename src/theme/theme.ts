@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
 }

@@ -1,5 +1,5 @@
-export type AmountError = 'empty' | 'invalid' | 'ambiguous';
-export type ParsedAmount = { cents: number } | { error: AmountError };
+type AmountError = 'empty' | 'invalid' | 'ambiguous';
+type ParsedAmount = { cents: number } | { error: AmountError };
 
 const CURRENCY_AFFIX = /^(us\$|usd|\$)|(usd|\$)$/gi;
 

@@ -1,4 +1,4 @@
-export interface Ticker {
+interface Ticker {
   /** Calls `listener` once per interval. Returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;
 }

@@ -5,7 +5,7 @@ import { getDistanceM } from '../../utils/geo';
 import { getRemainingFraction } from '../../utils/routeProgress';
 import { MINUTE_MS } from '../../utils/time';
 
-export interface TravelEstimate {
+interface TravelEstimate {
   distanceKm: number;
   durationMin: number;
 }

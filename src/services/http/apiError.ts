@@ -6,7 +6,7 @@ import type { ErrorCode, ErrorResponse } from '../../types/api';
  * `refused` is a 4xx with our server's error body. Any other error response is
  * `server`, so a proxy's 401 or 404 neither signs out nor refuses an upload.
  */
-export type ApiErrorKind = 'refused' | 'timeout' | 'network' | 'server';
+type ApiErrorKind = 'refused' | 'timeout' | 'network' | 'server';
 
 export class ApiError extends Error {
   readonly code: ErrorCode | null;

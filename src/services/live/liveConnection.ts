@@ -16,7 +16,7 @@ interface Dependencies {
   onSuspended(): void;
 }
 
-export interface LiveConnection {
+interface LiveConnection {
   /** Replaces the socket at once, skipping any backoff. */
   reconnect(): void;
   close(): void;

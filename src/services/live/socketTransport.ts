@@ -5,7 +5,7 @@ const PING_INTERVAL_MS = 25_000;
 /** How long `ready` or a `pong` may take. A socket has no read timeout of its own. */
 const RESPONSE_TIMEOUT_MS = 10_000;
 
-export interface SocketListener {
+interface SocketListener {
   onMessage(message: LiveMessage): void;
   /** Called at most once. `code` is undefined if the server stopped responding. */
   onClose(code?: number): void;

@@ -11,7 +11,7 @@ const POINT_UPLOAD_DELAY_MS = 3_000;
 /** Refusals that concern the session or the request rate, not the uploaded data. */
 const TRANSIENT_STATUSES = [401, 403, 408, 429];
 
-export interface UploadResult {
+interface UploadResult {
   status: AppointmentStatus;
   invoiceId?: string | null;
 }

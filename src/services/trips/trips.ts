@@ -16,8 +16,7 @@ import {
 import type { TripRecorder } from './tripRecorder';
 import type { TripRegistry } from './tripRegistry';
 
-export type StartTripResult =
-  'started' | 'anotherTripRunning' | LocationProblem;
+type StartTripResult = 'started' | 'anotherTripRunning' | LocationProblem;
 
 interface Dependencies extends Omit<ProviderTripDependencies, 'refreshAccess'> {
   queries: Queries;
