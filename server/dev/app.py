@@ -10,7 +10,7 @@ from pydantic import Field
 from dev.reset import reset_state
 from dev.runtime import DevDependencies, create_dev_dependencies
 from dev.seed.drafts import Draft, build_appointment
-from dev.seed.places import CLINICS, PATIENTS
+from dev.seed.locations import CLINICS, PATIENTS
 from dev.stand_ins import RecordedEmail
 from tenderway.appointments.schemas import AppointmentCreate
 from tenderway.core.log_format import configure_logging

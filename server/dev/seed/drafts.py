@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from dev.seed.places import CLINICS, PATIENTS
+from dev.seed.locations import CLINICS, PATIENTS
 from tenderway.appointments.schemas import AppointmentCreate
 from tenderway.models.enums import Mobility, ServiceType
 

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from dev.seed.credentials import LOGINS, hash_password_quickly, render_certificate_pdf
 from dev.seed.drafts import TIME_ZONE
-from dev.seed.places import CLINICS
+from dev.seed.locations import CLINICS
 from tenderway.accounts.passwords import store_temporary_password
 from tenderway.accounts.service import create_account
 from tenderway.core.database import AppSession

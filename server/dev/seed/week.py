@@ -4,8 +4,8 @@ from collections.abc import Callable
 from datetime import datetime, timedelta
 
 from dev.seed.drafts import TIME_ZONE, Draft
+from dev.seed.locations import CLINICS
 from dev.seed.people import People
-from dev.seed.places import CLINICS
 from dev.seed.scenario import Scenario
 from tenderway.core.database import AppSession
 from tenderway.core.time_zones import convert_to_zone

@@ -14,7 +14,7 @@ from tenderway.accounts.schemas import (
     StaffProfile,
     TokenPair,
 )
-from tenderway.api.callers import AnonymousCaller, StaffCaller, Visitor
+from tenderway.api.callers import AnonymousCaller, StaffCaller, UnauthenticatedCaller
 from tenderway.core.pagination import Page, PageQuery
 from tenderway.models.enums import AccountRole
 
@@ -84,7 +84,7 @@ async def remove_member(caller: StaffCaller, id: UUID) -> None:
 
 
 def _set_refresh_cookie(
-    caller: Visitor, response: Response, tokens: TokenPair
+    caller: UnauthenticatedCaller, response: Response, tokens: TokenPair
 ) -> AccessTokenOutput:
     response.set_cookie(
         REFRESH_COOKIE_NAME,

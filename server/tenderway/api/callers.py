@@ -84,7 +84,7 @@ class Caller(Generic[Credentials, Principal]):
 
 
 @dataclass(frozen=True)
-class Visitor:
+class UnauthenticatedCaller:
     """A caller without an access token."""
 
     runtime: Runtime
@@ -109,11 +109,11 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_visitor(request: Request) -> Visitor:
+async def get_unauthenticated_caller(request: Request) -> UnauthenticatedCaller:
     context = get_context(request)
     address = request.client.host if request.client else ""
     context.rate_limiter.count_request(address)
-    return Visitor(context.runtime, address)
+    return UnauthenticatedCaller(context.runtime, address)
 
 
 async def get_provider_caller(
@@ -135,7 +135,7 @@ async def get_staff_caller(
 async def get_invitee_caller(
     request: Request, bearer: BearerCredentials
 ) -> Caller[str, Invitation]:
-    await get_visitor(request)
+    await get_unauthenticated_caller(request)
     token = bearer.credentials if bearer else ""
     return Caller(get_context(request), token, lock_invitation_by_token)
 
@@ -148,7 +148,7 @@ def _read_claims(context: ApiContext, bearer: BearerCredentials, role: AccountRo
     return claims
 
 
-AnonymousCaller = Annotated[Visitor, Depends(get_visitor)]
+AnonymousCaller = Annotated[UnauthenticatedCaller, Depends(get_unauthenticated_caller)]
 ProviderCaller = Annotated[Caller[AccessClaims, CurrentProvider], Depends(get_provider_caller)]
 StaffCaller = Annotated[Caller[AccessClaims, CurrentStaff], Depends(get_staff_caller)]
 InviteeCaller = Annotated[Caller[str, Invitation], Depends(get_invitee_caller)]

@@ -16,13 +16,13 @@ from tenderway.models.enums import AppointmentStatus, NotificationType
 from tenderway.notifications.service import notify_providers
 
 
-def share_provider_roster(session: AppSession, company_id: UUID) -> None:
-    """Taken before creating an appointment, so that no concurrently approved provider misses it."""
+def lock_company_for_share(session: AppSession, company_id: UUID) -> None:
+    """Called before creating an appointment, so that no concurrently approved provider misses it."""
     session.get_one(ClientCompany, company_id, with_for_update={"read": True})
 
 
-def lock_provider_roster(session: AppSession, company_id: UUID) -> None:
-    """Taken before changing a provider's eligibility. Waits for `share_provider_roster` holders."""
+def lock_company(session: AppSession, company_id: UUID) -> None:
+    """Called before changing a provider's eligibility. Waits for `lock_company_for_share` holders."""
     session.get_one(ClientCompany, company_id, with_for_update={"key_share": True})
 
 

@@ -4,8 +4,8 @@ from sqlalchemy import func, select
 
 from tenderway.appointments.offering import (
     list_offered_provider_ids,
+    lock_company_for_share,
     offer_appointment,
-    share_provider_roster,
 )
 from tenderway.appointments.schemas import AppointmentCreate, AppointmentUpdate
 from tenderway.audit.service import record_action
@@ -46,7 +46,7 @@ def create_appointment(
     route: Route,
 ) -> None:
     """Repeating it with the same `appointment_id` changes nothing."""
-    share_provider_roster(session, staff.company_id)
+    lock_company_for_share(session, staff.company_id)
     if _is_id_taken(session, appointment_id):
         return
     fields: RowDict = {
@@ -69,7 +69,7 @@ def create_appointment(
 
 
 def open_appointment(session: AppSession, staff: CurrentStaff, fields: RowDict) -> UUID:
-    """Stores an appointment and offers it. The caller holds `share_provider_roster`."""
+    """Stores an appointment and offers it. The caller holds `lock_company_for_share`."""
     pickup_day = convert_to_zone(fields["scheduled_pickup_at"], fields["time_zone"]).date()
     day_start, day_end = get_day_bounds(pickup_day, fields["time_zone"])
     appointment = Appointment(

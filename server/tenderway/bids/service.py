@@ -21,12 +21,12 @@ from tenderway.models.enums import (
     ServiceType,
 )
 from tenderway.notifications.service import notify_providers
-from tenderway.providers.service import share_active_provider
-from tenderway.vehicles.fitness import check_vehicle_fit, share_vehicle
+from tenderway.providers.service import lock_active_provider_for_share
+from tenderway.vehicles.suitability import check_vehicle_suitability, lock_vehicle_for_share
 
 BID_COLUMNS = list_schema_columns(Bid, BidOutput)
 
-SHARE_OFFERED_APPOINTMENT = (
+SELECT_OFFERED_APPOINTMENT_FOR_SHARE = (
     select(
         col(Appointment.status),
         col(Appointment.bid_deadline),
@@ -60,10 +60,10 @@ def place_bid(
             f"amountCents must be between {rules.BID_MIN_CENTS} and {rules.BID_MAX_CENTS}, "
             f"got {body.amount_cents}",
         )
-    share_active_provider(session, provider.id)
-    equipment = share_vehicle(session, provider.id, body.vehicle_id)
-    appointment = _share_open_appointment(session, provider, appointment_id)
-    check_vehicle_fit(equipment, appointment.service_type, appointment.mobility)
+    lock_active_provider_for_share(session, provider.id)
+    equipment = lock_vehicle_for_share(session, provider.id, body.vehicle_id)
+    appointment = _lock_open_appointment_for_share(session, provider, appointment_id)
+    check_vehicle_suitability(equipment, appointment.service_type, appointment.mobility)
     [row] = session.fetch_rows(
         UPSERT_BID,
         id=uuid4(),
@@ -82,7 +82,7 @@ def place_bid(
 
 
 def withdraw_bid(session: AppSession, provider: CurrentProvider, appointment_id: UUID) -> BidOutput:
-    _share_open_appointment(session, provider, appointment_id)
+    _lock_open_appointment_for_share(session, provider, appointment_id)
     _withdraw_bids(session, provider.company_id, provider.id, [appointment_id])
     return get_bid(session, provider, appointment_id)
 
@@ -135,11 +135,11 @@ def mark_live_bids_lost(
     notify_providers(session, provider_ids, notification_type, appointment)
 
 
-def _share_open_appointment(
+def _lock_open_appointment_for_share(
     session: AppSession, provider: CurrentProvider, appointment_id: UUID
 ) -> Row[AppointmentStatus, datetime, ServiceType, Mobility]:
     appointment = session.run(
-        SHARE_OFFERED_APPOINTMENT, appointment_id=appointment_id, provider_id=provider.id
+        SELECT_OFFERED_APPOINTMENT_FOR_SHARE, appointment_id=appointment_id, provider_id=provider.id
     ).first()
     if appointment is None:
         raise NotFoundError("offer for appointment", appointment_id)

@@ -12,7 +12,7 @@ from tenderway.models import Account, ClientCompany, Provider
 from tenderway.providers.schemas import ProviderProfile
 from tenderway.system.schemas import Rules
 
-SHARE_PROVIDER_STATUS = (
+SELECT_PROVIDER_STATUS_FOR_SHARE = (
     select(col(Provider.status))
     .where(col(Provider.id) == bindparam("provider_id"))
     .with_for_update(read=True)
@@ -31,9 +31,9 @@ def get_profile(session: AppSession, current: CurrentProvider) -> ProviderProfil
     )
 
 
-def share_active_provider(session: AppSession, provider_id: UUID) -> None:
+def lock_active_provider_for_share(session: AppSession, provider_id: UUID) -> None:
     """Takes a shared lock that makes a concurrent suspension wait for this transaction."""
-    status = session.run(SHARE_PROVIDER_STATUS, provider_id=provider_id).scalar_one()
+    status = session.run(SELECT_PROVIDER_STATUS_FOR_SHARE, provider_id=provider_id).scalar_one()
     check_provider_active(provider_id, status)
 
 

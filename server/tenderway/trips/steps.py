@@ -19,7 +19,7 @@ from tenderway.models.enums import (
     AuditAction,
     TripEventType,
 )
-from tenderway.providers.service import share_active_provider
+from tenderway.providers.service import lock_active_provider_for_share
 from tenderway.trips.assignments import get_won_appointment
 from tenderway.trips.progress import (
     StepTimes,
@@ -34,7 +34,7 @@ def record_step(
     session: AppSession, provider: CurrentProvider, appointment_id: UUID, step: StepInput
 ) -> StepResult:
     """Repeatable: a step is keyed by its appointment and type."""
-    share_active_provider(session, provider.id)
+    lock_active_provider_for_share(session, provider.id)
     appointment = get_won_appointment(session, provider, appointment_id)
     session.refresh(appointment, with_for_update={"key_share": True})
     step_times = _load_step_times(session, appointment)
@@ -115,7 +115,7 @@ def _get_rule_time(
     session: AppSession, appointment: Appointment, step: StepInput, previous_time: datetime
 ) -> datetime:
     """Returns the time against which the step's rules are checked, so that skew refuses nothing."""
-    # A clock that runs ahead within the tolerance is taken at its word.
+    # A clock that runs ahead within the tolerance is trusted.
     claimed_time = _clamp_time(step.at, previous_time, session.now + rules.CLOCK_SKEW_TOLERANCE)
     skewed_step_id = session.exec(
         select(TripEvent.id).filter_by(appointment_id=appointment.id, has_clock_skew=True)

@@ -12,7 +12,7 @@ from tenderway.models.enums import UNFINISHED_ASSIGNMENT_STATUSES, AuditAction
 from tenderway.notifications.patient_notices import issue_vehicle_notice_if_due
 from tenderway.trips.assignments import Assignment, get_won_appointment, open_assignment
 from tenderway.trips.schemas import StaffVehicleChange
-from tenderway.vehicles.fitness import check_vehicle_fit, share_vehicle
+from tenderway.vehicles.suitability import check_vehicle_suitability, lock_vehicle_for_share
 
 
 def change_own_vehicle(
@@ -38,11 +38,11 @@ def change_vehicle_as_staff(
 
 def _assign_vehicle(session: AppSession, appointment: Appointment, vehicle_id: UUID) -> None:
     _check_unfinished(appointment)
-    equipment = share_vehicle(session, appointment.winner_id, vehicle_id)
+    equipment = lock_vehicle_for_share(session, appointment.winner_id, vehicle_id)
     # The appointment is locked after the vehicle, so its status is checked again.
     session.refresh(appointment, with_for_update={"key_share": True})
     _check_unfinished(appointment)
-    check_vehicle_fit(equipment, appointment.service_type, appointment.mobility)
+    check_vehicle_suitability(equipment, appointment.service_type, appointment.mobility)
     if appointment.vehicle_id != vehicle_id:
         appointment.vehicle_id = vehicle_id
         issue_vehicle_notice_if_due(session, appointment)

@@ -15,9 +15,9 @@ from tenderway.notifications.formatting import format_vehicle
 from tenderway.notifications.patient_notices import issue_vehicle_notice_if_due
 from tenderway.providers.commitments import list_commitments
 from tenderway.providers.schemas import Commitment
-from tenderway.providers.service import share_active_provider
-from tenderway.vehicles.fitness import Equipment
+from tenderway.providers.service import lock_active_provider_for_share
 from tenderway.vehicles.schemas import VehicleCreate, VehicleInput, VehicleOutput
+from tenderway.vehicles.suitability import Equipment
 
 SELECT_FLEET = select(*list_schema_columns(Vehicle, VehicleOutput)).where(
     col(Vehicle.provider_id) == bindparam("provider_id"), col(Vehicle.deleted_at).is_(None)
@@ -39,7 +39,7 @@ def create_vehicle(
     session: AppSession, provider: CurrentProvider, body: VehicleCreate
 ) -> VehicleOutput:
     """A repeat with the same `id` updates that vehicle instead of adding a second one."""
-    share_active_provider(session, provider.id)
+    lock_active_provider_for_share(session, provider.id)
     vehicle_id = body.id or uuid4()
     fields = body.model_dump(exclude={"id"})
     session.run(

@@ -16,7 +16,7 @@ from tenderway.models import Appointment, Bid, Provider, Vehicle
 from tenderway.models.enums import AppointmentStatus, AuditAction, BidStatus, NotificationType
 from tenderway.notifications.patient_notices import issue_vehicle_notice_if_due
 from tenderway.notifications.service import notify_providers
-from tenderway.vehicles.fitness import check_vehicle_fit, share_vehicle
+from tenderway.vehicles.suitability import check_vehicle_suitability, lock_vehicle_for_share
 
 
 def award_bid(
@@ -43,8 +43,8 @@ def award_bid(
         raise ConflictError(
             ErrorCode.BID_CHANGED, f"bid {bid.id} was edited; its amountCents is {bid.amount_cents}"
         )
-    equipment = share_vehicle(session, bid.provider_id, bid.vehicle_id)
-    check_vehicle_fit(equipment, appointment.service_type, appointment.mobility)
+    equipment = lock_vehicle_for_share(session, bid.provider_id, bid.vehicle_id)
+    check_vehicle_suitability(equipment, appointment.service_type, appointment.mobility)
     _apply_award(session, appointment, bid)
     record_action(session, staff, AuditAction.APPOINTMENT_AWARDED, appointment)
 

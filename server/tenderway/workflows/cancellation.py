@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from tenderway.appointments.offering import list_offered_provider_ids, share_provider_roster
+from tenderway.appointments.offering import list_offered_provider_ids, lock_company_for_share
 from tenderway.appointments.schemas import AppointmentCreate, ReplaceProviderInput, RescheduleInput
 from tenderway.appointments.service import lock_appointment, open_appointment
 from tenderway.audit.service import record_action
@@ -49,7 +49,7 @@ def cancel_appointment(
 def reschedule_appointment(
     session: AppSession, staff: CurrentStaff, appointment_id: UUID, body: RescheduleInput
 ) -> UUID:
-    share_provider_roster(session, staff.company_id)
+    lock_company_for_share(session, staff.company_id)
     appointment = lock_appointment(session, staff, appointment_id)
     record_action(session, staff, AuditAction.APPOINTMENT_RESCHEDULED, appointment, body.reason)
     return _rearrange(session, staff, appointment, body.reason, body.model_dump(exclude={"reason"}))
@@ -58,7 +58,7 @@ def reschedule_appointment(
 def replace_provider(
     session: AppSession, staff: CurrentStaff, appointment_id: UUID, body: ReplaceProviderInput
 ) -> UUID:
-    share_provider_roster(session, staff.company_id)
+    lock_company_for_share(session, staff.company_id)
     appointment = lock_appointment(session, staff, appointment_id)
     if appointment.provider_id is None:
         raise ConflictError(

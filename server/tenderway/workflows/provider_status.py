@@ -7,7 +7,7 @@ from sqlmodel import col, delete
 
 from tenderway.accounts.emails import queue_approval_email
 from tenderway.appointments.eligibility import IS_ELIGIBLE
-from tenderway.appointments.offering import lock_provider_roster, offer_open_appointments
+from tenderway.appointments.offering import lock_company, offer_open_appointments
 from tenderway.audit.service import record_action
 from tenderway.bids.service import withdraw_live_bids
 from tenderway.core.database import AppSession
@@ -25,7 +25,7 @@ from tenderway.providers.service import lock_provider
 
 
 def approve_provider(session: AppSession, staff: CurrentStaff, account_id: UUID) -> UUID:
-    lock_provider_roster(session, staff.company_id)
+    lock_company(session, staff.company_id)
     account, invitation = lock_invitation(session, staff, account_id)
     if invitation.submitted_at is None:
         raise ConflictError(
@@ -54,7 +54,7 @@ def edit_provider(
     session: AppSession, staff: CurrentStaff, provider_id: UUID, body: ProviderInput
 ) -> None:
     """Open offers follow the new services and languages. Won assignments are not affected."""
-    lock_provider_roster(session, staff.company_id)
+    lock_company(session, staff.company_id)
     provider = lock_provider(session, staff, provider_id)
     provider.sqlmodel_update(body.model_dump())
     _synchronize_offers(session, provider)
@@ -79,7 +79,7 @@ def suspend_provider(
 
 
 def reinstate_provider(session: AppSession, staff: CurrentStaff, provider_id: UUID) -> None:
-    lock_provider_roster(session, staff.company_id)
+    lock_company(session, staff.company_id)
     provider = lock_provider(session, staff, provider_id)
     if provider.status == ProviderStatus.SUSPENDED:
         provider.status = ProviderStatus.ACTIVE

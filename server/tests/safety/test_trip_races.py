@@ -3,8 +3,6 @@ from functools import partial
 
 from tests.safety.locks import SUCCESS, run_race
 
-PARALLEL_TRIP_COUNT = 6
-
 
 def test_cancellation_behind_boarding_is_refused(race, staff, provider, create_assignment):
     trip = create_assignment("at_pickup")
@@ -50,12 +48,13 @@ def test_no_show_behind_boarding_is_refused(race, clock, provider, create_assign
 
 
 def test_parallel_completions_get_consecutive_invoice_numbers(runtime, provider, create_assignment):
-    trips = [create_assignment("on_board") for _ in range(PARALLEL_TRIP_COUNT)]
+    trip_count = runtime.settings.database_pool_size
+    trips = [create_assignment("on_board") for _ in range(trip_count)]
     requests = [partial(provider.record_step, trip, "at_destination") for trip in trips]
 
     run_race(runtime.engine, "LOCK TABLE invoice_counters", *requests)
 
-    expected_numbers = [f"INV-2027-{index + 1:05d}" for index in range(PARALLEL_TRIP_COUNT)]
+    expected_numbers = [f"INV-2027-{index + 1:05d}" for index in range(trip_count)]
     assert sorted(provider.list_values("/invoices", "number")) == expected_numbers
 
 

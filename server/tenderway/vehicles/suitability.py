@@ -11,7 +11,7 @@ from tenderway.core.errors import ErrorCode, InvalidInputError
 from tenderway.models import Vehicle
 from tenderway.models.enums import Mobility, ServiceType
 
-SHARE_VEHICLE_EQUIPMENT = (
+SELECT_VEHICLE_EQUIPMENT_FOR_SHARE = (
     select(col(Vehicle.wheelchair_accessible), col(Vehicle.stretcher_capable))
     .where(
         col(Vehicle.id) == bindparam("vehicle_id"),
@@ -42,14 +42,14 @@ UNSUPPORTED_MOBILITY_CODES = {
 }
 
 
-def share_vehicle(
+def lock_vehicle_for_share(
     session: AppSession, provider_id: UUID, vehicle_id: UUID | None
 ) -> Equipment | None:
     """Takes a shared lock that makes a concurrent edit or deletion wait for this transaction."""
     if vehicle_id is None:
         return None
     row = session.run(
-        SHARE_VEHICLE_EQUIPMENT, vehicle_id=vehicle_id, provider_id=provider_id
+        SELECT_VEHICLE_EQUIPMENT_FOR_SHARE, vehicle_id=vehicle_id, provider_id=provider_id
     ).first()
     if row is None:
         raise InvalidInputError(
@@ -58,7 +58,7 @@ def share_vehicle(
     return Equipment(*row)
 
 
-def check_vehicle_fit(
+def check_vehicle_suitability(
     equipment: Equipment | None, service_type: ServiceType, mobility: Mobility
 ) -> None:
     if service_type == ServiceType.INTERPRETING:
