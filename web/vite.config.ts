@@ -16,14 +16,14 @@ const serverOptions = {
 
 export default defineConfig({
   root: import.meta.dirname,
-  // The site shares the API's origin, so its routes need a prefix of their own.
+  // The website shares the API's origin, so its routes need a prefix of their own.
   base: '/portal/',
   cacheDir: `../node_modules/.vite/website-${port}`,
   build: {
     rolldownOptions: {
       // "use client" in the libraries has no meaning without server components.
       checks: { moduleLevelDirective: false },
-      // The libraries change less often than the site, so browsers keep them cached.
+      // The libraries change less often than the website, so browsers keep them cached.
       output: {
         codeSplitting: {
           groups: [

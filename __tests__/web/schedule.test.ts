@@ -5,6 +5,7 @@ import {
   parsePickup,
   parseReturn,
   toDateAndTimeTexts,
+  toReturnValues,
 } from '../../web/src/features/schedule/schedule';
 
 /** 9:00 PM on January 10 in Phoenix. */
@@ -72,4 +73,30 @@ test('a prefilled time in the repeated hour parses back to the same instant', ()
   const clock = { ...CLOCK, timeZone: 'America/Denver' };
   const { date, time } = toDateAndTimeTexts(instant, clock.timeZone);
   expect(parseDateAndTime(date, time, clock).time.value).toBe(instant);
+});
+
+describe('toReturnValues', () => {
+  const appointment = {
+    scheduledPickupAt: PICKUP_AT,
+    timeZone: CLOCK.timeZone,
+  };
+
+  test('leaves out the date of a return on the pickup’s day', () => {
+    const values = toReturnValues({
+      ...appointment,
+      returnPickupAt: '2027-01-11T18:00:00-07:00',
+    });
+    expect(values).toEqual({ returnDate: '', returnPickupAt: '6:00 PM' });
+  });
+
+  test('keeps the date of a return on a later day', () => {
+    const values = toReturnValues({
+      ...appointment,
+      returnPickupAt: '2027-01-12T18:00:00-07:00',
+    });
+    expect(values).toEqual({
+      returnDate: 'Jan 12, 2027',
+      returnPickupAt: '6:00 PM',
+    });
+  });
 });

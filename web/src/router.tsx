@@ -14,12 +14,14 @@ import { InvitationPage } from './features/providers/InvitationPage';
 import { ProviderPage } from './features/providers/ProviderPage';
 import { ProvidersPage } from './features/providers/ProvidersPage';
 import { StaffPage } from './features/staff/StaffPage';
+import { AccountBoundary } from './shell/AccountBoundary';
 import { CrashPage, NotFoundPage } from './shell/ErrorPages';
 import { SessionGate } from './shell/SessionGate';
 
 export const router = createBrowserRouter(
   [
     {
+      Component: AccountBoundary,
       ErrorBoundary: CrashPage,
       children: [
         { path: 'sign-in', Component: SignInPage },

@@ -1,23 +1,16 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { MINUTE_MS } from '../utils/calendar';
 import { toIdParams, unwrapResponse } from './http';
-import { fetchAllPages, usePagedList } from './queryClient';
+import { fetchAllPages, POLL_INTERVAL_MS, usePagedList } from './queryClient';
 import { staffApi } from './staffApi';
 import type { ListFilters, Schemas } from './types';
 
-/** Some attention reasons depend only on time, so no socket message announces them. */
-const ATTENTION_REFETCH_MS = MINUTE_MS;
-
 export function useBoard(filters: ListFilters<'/staff/appointments'>) {
-  return usePagedList(
-    ['board', 'list', filters],
-    paging =>
-      unwrapResponse(
-        staffApi.GET('/staff/appointments', {
-          params: { query: { ...filters, ...paging } },
-        }),
-      ),
-    ATTENTION_REFETCH_MS,
+  return usePagedList(['board', 'list', filters], paging =>
+    unwrapResponse(
+      staffApi.GET('/staff/appointments', {
+        params: { query: { ...filters, ...paging } },
+      }),
+    ),
   );
 }
 
@@ -30,7 +23,7 @@ export function useBoardCounts(date: string) {
           params: { query: { date } },
         }),
       ),
-    refetchInterval: ATTENTION_REFETCH_MS,
+    refetchInterval: POLL_INTERVAL_MS,
     placeholderData: keepPreviousData,
   });
 }
@@ -44,27 +37,23 @@ export function useAppointment(id: string) {
           params: toIdParams(id),
         }),
       ),
-    refetchInterval: ATTENTION_REFETCH_MS,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 
-/** A refetch asks only for the points after the last one that is cached. */
+/** Reads the whole track each time, because a late upload can add points before the last one. */
 export function useTrackPoints(id: string) {
   return useQuery({
     queryKey: ['track', id],
-    async queryFn({ client, queryKey }) {
-      const cachedPoints =
-        client.getQueryData<Schemas['TrackPointOutput'][]>(queryKey) ?? [];
-      const newPoints = await fetchAllPages(
-        (after = cachedPoints.at(-1)?.recordedAt) =>
-          unwrapResponse(
-            staffApi.GET('/staff/appointments/{id}/track-points', {
-              params: { ...toIdParams(id), query: { after } },
-            }),
-          ),
-      );
-      return [...cachedPoints, ...newPoints];
-    },
+    queryFn: () =>
+      fetchAllPages(after =>
+        unwrapResponse(
+          staffApi.GET('/staff/appointments/{id}/track-points', {
+            params: { ...toIdParams(id), query: { after } },
+          }),
+        ),
+      ),
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 

@@ -4,7 +4,7 @@ import { usePagedList } from './queryClient';
 import { staffApi } from './staffApi';
 import type { ListFilters, Schemas } from './types';
 
-export type InvoiceFilters = ListFilters<'/staff/invoices'>;
+type InvoiceFilters = ListFilters<'/staff/invoices'>;
 
 export function useInvoices(filters: InvoiceFilters) {
   return usePagedList(['invoices', 'list', filters], paging =>

@@ -31,13 +31,16 @@ export function useProviderOptions() {
   });
 }
 
+export function fetchProvider(id: string) {
+  return unwrapResponse(
+    staffApi.GET('/staff/providers/{id}', { params: toIdParams(id) }),
+  );
+}
+
 export function useProvider(id: string) {
   return useQuery({
     queryKey: ['providers', 'detail', id],
-    queryFn: () =>
-      unwrapResponse(
-        staffApi.GET('/staff/providers/{id}', { params: toIdParams(id) }),
-      ),
+    queryFn: () => fetchProvider(id),
   });
 }
 
@@ -72,24 +75,6 @@ export function fetchDocument(id: string) {
     staffApi.GET('/staff/documents/{id}', {
       params: toIdParams(id),
       parseAs: 'blob',
-    }),
-  );
-}
-
-export function useDeletionRequests(status: Schemas['DeletionStatus']) {
-  return usePagedList(['providers', 'deletionRequests', status], paging =>
-    unwrapResponse(
-      staffApi.GET('/staff/deletion-requests', {
-        params: { query: { status, ...paging } },
-      }),
-    ),
-  );
-}
-
-export function completeDeletionRequest(id: string) {
-  return unwrapResponse(
-    staffApi.POST('/staff/deletion-requests/{id}/complete', {
-      params: toIdParams(id),
     }),
   );
 }

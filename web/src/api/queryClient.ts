@@ -4,7 +4,11 @@ import {
   useInfiniteQuery,
   type QueryKey,
 } from '@tanstack/react-query';
+import { MINUTE_MS } from '../utils/calendar';
 import { isRefusal } from './errors';
+
+/** Covers lost socket messages, and the attention reasons that depend only on time. */
+export const POLL_INTERVAL_MS = MINUTE_MS;
 
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
@@ -40,17 +44,26 @@ export function usePagedList<Item>(
     cursor?: string;
     limit: number;
   }) => Promise<PageOf<Item>>,
-  refetchInterval?: number,
 ) {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>
       fetchPage({ cursor: pageParam || undefined, limit: PAGE_SIZE }),
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     select: data => data.pages.flatMap(page => page.items),
-    refetchInterval,
+    refetchInterval: POLL_INTERVAL_MS,
   });
+
+  // `query.fetchNextPage` cancels a refetch in flight, which would lose a live update.
+  async function fetchNextPage() {
+    if (query.isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage();
+  }
+
+  return { ...query, fetchNextPage };
 }
 
 /** Loads every page of a list that a control needs whole. */

@@ -8,14 +8,31 @@ interface SessionState {
   accessToken?: string;
   /** The server refused the refresh cookie, so only a sign-in can continue. */
   isSignedOut: boolean;
+  /** Another account signed in, in this tab or another, so nothing in memory may be shown or sent. */
+  hasAccountChanged?: boolean;
+}
+
+/** Returns the `sub` claim of `accessToken`, a JWT. */
+function readAccountId(accessToken: string): string {
+  const [, payload = ''] = accessToken.split('.');
+  return JSON.parse(atob(payload.replace(/-/g, '+').replace(/_/g, '/'))).sub;
 }
 
 /** The access token stays in memory; the refresh token is an HttpOnly cookie. */
 function createSession() {
   const store = createStore<SessionState>({ isSignedOut: false });
   let pendingRefresh: Promise<string> | undefined;
+  let firstAccountId: string | undefined;
 
   function storeToken({ accessToken }: Schemas['AccessTokenOutput']): string {
+    const accountId = readAccountId(accessToken);
+    firstAccountId ??= accountId;
+    if (accountId !== firstAccountId) {
+      store.setState({ isSignedOut: true, hasAccountChanged: true });
+      throw new Error(
+        `accessToken is for account ${accountId}, expected ${firstAccountId}`,
+      );
+    }
     store.setState({ accessToken, isSignedOut: false });
     return accessToken;
   }
@@ -58,11 +75,8 @@ function createSession() {
 
 export const session = createSession();
 
-export function useIsSignedOut(): boolean {
-  return useSyncExternalStore(
-    session.store.subscribe,
-    () => session.store.getState().isSignedOut,
-  );
+export function useSessionState(): SessionState {
+  return useSyncExternalStore(session.store.subscribe, session.store.getState);
 }
 
 export function requestPasswordReset(body: Schemas['PasswordResetInput']) {

@@ -2,7 +2,8 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  padding: 10px 12px;
+  min-height: 46px;
+  padding: 8px 12px;
   border-radius: 10px;
   background: var(--tone-tint);
   color: var(--tone);
@@ -16,7 +17,6 @@
 }
 
 .banner__text > strong {
-  margin-right: 4px;
   color: var(--tone);
 }
 

@@ -84,13 +84,6 @@
   text-decoration: none;
 }
 
-.name-cell {
-  display: grid;
-  grid-template-columns: auto minmax(0, 1fr);
-  align-items: center;
-  gap: 10px;
-}
-
 .table__footer {
   padding: 10px;
   border-top: 1px solid var(--border);

@@ -1,13 +1,14 @@
 import {
   Fragment,
+  useMemo,
   useRef,
-  type ComponentProps,
   type MouseEvent,
   type ReactNode,
 } from 'react';
 import { useShortcuts } from '../hooks/useShortcuts';
-import { Avatar } from './Badge';
 import './DataTable.css';
+
+const STICKY_HEADER_HEIGHT = 36;
 
 export interface Column<Row> {
   header: string;
@@ -40,6 +41,22 @@ function getCellClassName<Row>({ align, isOptional }: Column<Row>): string {
   return `${align ? 'table__end' : ''} ${isOptional ? 'table__optional' : ''}`;
 }
 
+/** A refetch keeps the identity of an unchanged `row`, so only changed rows render again. */
+function TableRow<Row>({ row, columns }: { row: Row; columns: Column<Row>[] }) {
+  return useMemo(
+    () => (
+      <tr onClick={openRowLink}>
+        {columns.map(column => (
+          <td key={column.header} className={getCellClassName(column)}>
+            {column.render(row)}
+          </td>
+        ))}
+      </tr>
+    ),
+    [row, columns],
+  );
+}
+
 export function DataTable<Row extends { id: string | number }>({
   label,
   columns,
@@ -54,7 +71,14 @@ export function DataTable<Row extends { id: string | number }>({
       ...(tableRef.current?.querySelectorAll<HTMLElement>('.row-link') ?? []),
     ];
     const index = links.findIndex(link => link === document.activeElement);
-    links[Math.max(index + offset, 0)]?.focus();
+    // Without a focused row, the first one in view takes the focus, so the list keeps its scroll position.
+    const nextLink =
+      index >= 0
+        ? links[index + offset]
+        : links.find(
+            link => link.getBoundingClientRect().top >= STICKY_HEADER_HEIGHT,
+          );
+    nextLink?.focus();
   }
   useShortcuts({ j: () => moveFocus(1), k: () => moveFocus(-1) });
 
@@ -82,47 +106,10 @@ export function DataTable<Row extends { id: string | number }>({
                 <td colSpan={2}>{groupLabels[index]}</td>
               </tr>
             )}
-            <tr onClick={openRowLink}>
-              {columns.map(column => (
-                <td key={column.header} className={getCellClassName(column)}>
-                  {column.render(row)}
-                </td>
-              ))}
-            </tr>
+            <TableRow row={row} columns={columns} />
           </Fragment>
         ))}
       </tbody>
     </table>
-  );
-}
-
-/** A cell's main line over its supporting line. */
-export function TwoLineCell({
-  children,
-  caption,
-}: {
-  children: ReactNode;
-  caption?: ReactNode;
-}) {
-  return (
-    <>
-      <div className="truncate">{children}</div>
-      {caption && <div className="caption truncate">{caption}</div>}
-    </>
-  );
-}
-
-/** A `TwoLineCell` after the initials of `name`. */
-export function NameCell({
-  name,
-  ...cellProps
-}: ComponentProps<typeof TwoLineCell> & { name: string }) {
-  return (
-    <div className="name-cell">
-      <Avatar name={name} />
-      <div>
-        <TwoLineCell {...cellProps} />
-      </div>
-    </div>
   );
 }

@@ -1,14 +1,9 @@
 import { mdiChevronLeft } from '@mdi/js';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
+import { useDocumentTitle } from '../hooks/useDocumentTitle';
 import { IconButton } from './Button';
 import './Page.css';
-
-export function useDocumentTitle(title: string): void {
-  useEffect(() => {
-    document.title = `${title} · Tenderway`;
-  }, [title]);
-}
 
 /** Returns to the previous view with its filters, or to `fallbackPath` on a direct visit. */
 function BackButton({ fallbackPath }: { fallbackPath: string }) {

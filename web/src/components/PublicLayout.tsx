@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { useDocumentTitle } from '../hooks/useDocumentTitle';
 import { Logo } from './Logo';
-import { useDocumentTitle } from './Page';
 import './PublicLayout.css';
 
 interface PublicLayoutProps {

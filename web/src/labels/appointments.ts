@@ -21,7 +21,7 @@ import { joinParts } from '../utils/format';
 import { getLanguageName } from './languages';
 
 type Status = Schemas['AppointmentStatus'];
-type Facts = Schemas['BoardAppointment'];
+type BoardAppointment = Schemas['BoardAppointment'];
 
 export const RUNNING_STATUSES: Status[] = ['en_route', 'at_pickup', 'on_board'];
 
@@ -63,7 +63,10 @@ const INTERPRETING_STATUS_LABELS: Partial<Record<Status, string>> = {
   on_board: 'In session',
 };
 
-export function getStatusBadge({ status, serviceType }: Facts): BadgeProps {
+export function getStatusBadge({
+  status,
+  serviceType,
+}: BoardAppointment): BadgeProps {
   const label =
     serviceType === 'interpreting'
       ? INTERPRETING_STATUS_LABELS[status]
@@ -72,7 +75,7 @@ export function getStatusBadge({ status, serviceType }: Facts): BadgeProps {
 }
 
 export function formatPatientName(
-  patient: Pick<Facts, 'patientFirstName' | 'patientLastInitial'>,
+  patient: Pick<BoardAppointment, 'patientFirstName' | 'patientLastInitial'>,
 ): string {
   return `${patient.patientFirstName} ${patient.patientLastInitial}.`;
 }
@@ -83,7 +86,7 @@ export function describeNeeds({
   mobility,
   languageCode,
   roundTrip,
-}: Facts): string {
+}: BoardAppointment): string {
   return joinParts(
     serviceType !== 'interpreting' && MOBILITIES[mobility].label,
     languageCode && getLanguageName(languageCode),

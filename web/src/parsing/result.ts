@@ -40,7 +40,10 @@ export function pickChangedValues<Values extends object>(
 ): Partial<Values> {
   const changedValues: Partial<Values> = {};
   for (const name in values) {
-    if (values[name] !== initialResults[name].value) {
+    if (
+      JSON.stringify(values[name]) !==
+      JSON.stringify(initialResults[name].value)
+    ) {
       changedValues[name] = values[name];
     }
   }

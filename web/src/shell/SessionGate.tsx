@@ -2,30 +2,27 @@ import { useQuery } from '@tanstack/react-query';
 import { Activity } from 'react';
 import { Navigate, useLocation } from 'react-router';
 import { profileQuery } from '../api/profile';
-import { useIsSignedOut } from '../api/session';
+import { useSessionState } from '../api/session';
+import { Logo } from '../components/Logo';
 import { PublicLayout } from '../components/PublicLayout';
 import { QueryState } from '../components/QueryState';
 import { SignInFlow } from '../features/auth/SignInFlow';
 import { Shell } from './Shell';
+import './SessionGate.css';
 
-/** Admits signed-in staff. When a session ends mid-task, the page keeps its unsaved input. */
+/** Renders the shell only for signed-in staff. When a session ends mid-task, the page keeps its unsaved input. */
 export function SessionGate() {
   const profile = useQuery(profileQuery);
-  const isSignedOut = useIsSignedOut();
+  const { isSignedOut } = useSessionState();
   const { pathname, search } = useLocation();
 
   if (profile.data) {
-    const { email } = profile.data;
     return (
       <>
         {isSignedOut && (
           <SignInFlow
-            initialEmail={email}
+            initialEmail={profile.data.email}
             notice="Your session ended. Sign in to continue where you left off."
-            // Another person must not inherit the cached data or the open form.
-            onSignedIn={signedInEmail =>
-              signedInEmail !== email && window.location.reload()
-            }
           />
         )}
         <Activity mode={isSignedOut ? 'hidden' : 'visible'}>
@@ -51,8 +48,11 @@ export function SessionGate() {
     );
   }
   return (
-    <p className="visually-hidden" role="status">
-      Loading Tenderway
-    </p>
+    <main className="session-loading">
+      <div role="status" aria-label="Loading">
+        <Logo size={56} />
+      </div>
+      <h1 className="visually-hidden">Tenderway</h1>
+    </main>
   );
 }

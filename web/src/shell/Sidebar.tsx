@@ -6,12 +6,12 @@ import {
 } from '@mdi/js';
 import { NavLink } from 'react-router';
 import { useBoardCounts } from '../api/appointments';
+import { usePendingDeletionCount } from '../api/deletionRequests';
 import { useAwaitingApprovalCount } from '../api/invitations';
 import { useInvoices } from '../api/invoices';
 import type { ConnectionStatus } from '../api/live/useLiveUpdates';
 import { useProfile, useToday } from '../api/profile';
-import { useDeletionRequests } from '../api/providers';
-import { Avatar } from '../components/Badge';
+import { Avatar } from '../components/Avatar';
 import { ButtonLink } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { Logo } from '../components/Logo';
@@ -53,7 +53,7 @@ export function Sidebar({ connectionStatus, onShowShortcuts }: SidebarProps) {
     '/': useBoardCounts(useToday()).data?.attentionCount,
     '/invoices': useInvoices({ status: 'submitted' }).data?.length,
     '/providers': useAwaitingApprovalCount(),
-    '/deletion-requests': useDeletionRequests('pending').data?.length,
+    '/deletion-requests': usePendingDeletionCount(),
   };
 
   return (

@@ -1,4 +1,4 @@
-export interface Store<State> {
+interface Store<State> {
   getState: () => State;
   setState: (state: State) => void;
   subscribe: (listener: () => void) => () => void;

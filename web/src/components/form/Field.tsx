@@ -7,7 +7,7 @@ export interface FieldProps {
   isOptional?: boolean;
 }
 
-export interface ControlAttributes {
+interface ControlAttributes {
   id: string;
   'aria-invalid': boolean;
   'aria-describedby': string;

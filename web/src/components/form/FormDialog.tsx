@@ -3,6 +3,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Form, FormError } from './Form';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import type { SubmittableForm } from './useApiForm';
 
 export interface FormDialogProps {
@@ -62,6 +63,8 @@ export function FormDialog({
           </Button>
         </div>
       </Form>
+      {/* The router has one blocker, so a clean dialog leaves it to the page's form. */}
+      {form.isDirty && <UnsavedChangesGuard form={form} />}
     </Dialog>
   );
 }

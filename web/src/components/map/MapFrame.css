@@ -8,9 +8,8 @@
 .map .map__canvas {
   height: 100%;
   background:
-    linear-gradient(var(--neutralTint) 1px, transparent 0) 0 0 / 32px 32px,
-    linear-gradient(90deg, var(--neutralTint) 1px, transparent 0) 0 0 / 32px
-      32px,
+    linear-gradient(var(--hover) 1px, transparent 0) 0 0 / 32px 32px,
+    linear-gradient(90deg, var(--hover) 1px, transparent 0) 0 0 / 32px 32px,
     var(--background);
   font: inherit;
   outline-offset: -2px;

@@ -78,6 +78,8 @@
 
 .map-pin--landmark span {
   top: 14px;
+  width: 68px;
+  padding: 0;
   font-size: 0.6875rem;
   line-height: 1.1;
   text-align: center;

@@ -5,7 +5,9 @@ import { Button, ButtonLink } from '../../components/Button';
 import { rankAttentionReasons } from '../../labels/attention';
 import { CORRECTIONS, type Correction } from './corrections/corrections';
 
-const REMEDIES: Partial<Record<Schemas['AttentionReason'], Correction>> = {
+const CORRECTIONS_BY_REASON: Partial<
+  Record<Schemas['AttentionReason'], Correction>
+> = {
   not_started_near_pickup: CORRECTIONS.replaceProvider,
   provider_suspended: CORRECTIONS.replaceProvider,
   tracking_gap: CORRECTIONS.recordStep,
@@ -18,7 +20,7 @@ interface AppointmentBannersProps {
   onCorrect: (correction: Correction) => void;
 }
 
-/** What needs attention, with its remedy, and how the appointment ended or began. */
+/** What needs attention, with the correction for it, and how the appointment ended or began. */
 export function AppointmentBanners({
   appointment,
   onCorrect,
@@ -34,16 +36,16 @@ export function AppointmentBanners({
     <div className="stack stack--tight">
       {rankAttentionReasons(appointment.attentionReasons).map(
         ({ value, label, tone, advice }) => {
-          const remedy = REMEDIES[value];
+          const correction = CORRECTIONS_BY_REASON[value];
           return (
             <Banner
               key={value}
               tone={tone}
               title={`${label}.`}
               action={
-                remedy?.isAvailable(appointment) && (
-                  <Button size="small" onClick={() => onCorrect(remedy)}>
-                    {remedy.label}
+                correction?.isAvailable(appointment) && (
+                  <Button size="small" onClick={() => onCorrect(correction)}>
+                    {correction.label}
                   </Button>
                 )
               }

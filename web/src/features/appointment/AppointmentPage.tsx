@@ -20,8 +20,10 @@ import { TripMapCard } from '../trip/TripMapCard';
 import { AppointmentBanners } from './AppointmentBanners';
 import { BidsCard } from './BidsCard';
 import { CORRECTIONS, type Correction } from './corrections/corrections';
-import { DetailsCard, ProviderCard } from './DetailCards';
+import { DetailsCard } from './DetailsCard';
 import { NoticesCard } from './NoticesCard';
+import { ProviderCard } from './ProviderCard';
+import './AppointmentPage.css';
 
 function AppointmentView({ appointment }: { appointment: Appointment }) {
   const navigate = useNavigate();
@@ -75,8 +77,9 @@ function AppointmentView({ appointment }: { appointment: Appointment }) {
       }
     >
       <AppointmentBanners appointment={appointment} onCorrect={setCorrection} />
-      <div className="columns">
-        <div className="stack">
+      <div className="columns appointment-columns">
+        <ProviderCard appointment={appointment} />
+        <div className="stack appointment-columns__main">
           {isOffered && <BidsCard appointment={appointment} />}
           <TripMapCard appointment={appointment} />
           <TimelineCard appointment={appointment} />
@@ -85,7 +88,6 @@ function AppointmentView({ appointment }: { appointment: Appointment }) {
           )}
         </div>
         <div className="stack">
-          <ProviderCard appointment={appointment} />
           <DetailsCard appointment={appointment} />
           <NoticesCard appointment={appointment} />
         </div>

@@ -5,7 +5,7 @@ import type { Appointment, Schemas } from '../../api/types';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/form/ConfirmDialog';
-import { BidFacts } from './BidTile';
+import { BidDetails } from './BidTile';
 
 interface AwardDialogProps {
   appointment: Appointment;
@@ -41,7 +41,7 @@ export function AwardDialog({
       successMessage={`Awarded to ${companyName}.`}
       onClose={onClose}
     >
-      <BidFacts bid={currentBid} />
+      <BidDetails bid={currentBid} />
       {hasChanged && (
         <Banner
           tone="warning"

@@ -21,7 +21,7 @@
   color: var(--textSecondary);
 }
 
-.bid-facts {
+.bid-details {
   display: grid;
   flex: 1;
   align-content: start;
@@ -29,18 +29,18 @@
   font-size: 0.8125rem;
 }
 
-.bid-facts li {
+.bid-details li {
   display: flex;
   gap: 8px;
   overflow-wrap: anywhere;
 }
 
-.bid-facts .icon {
+.bid-details .icon {
   margin-top: 1px;
   color: var(--textSecondary);
 }
 
-.bid-facts__warning {
+.bid-details__warning {
   padding: 6px 8px;
   border-radius: var(--radius-control);
   background: var(--warningTint);
@@ -48,7 +48,7 @@
   font-weight: 500;
 }
 
-.bid-facts__warning :is(a, .icon) {
+.bid-details__warning :is(a, .icon) {
   color: inherit;
   text-decoration: underline;
 }

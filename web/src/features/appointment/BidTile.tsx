@@ -27,13 +27,13 @@ const CLOSED_BID_BADGES: Partial<Record<Bid['status'], BadgeProps>> = {
   withdrawn: { label: 'Withdrawn' },
 };
 
-export function BidFacts({
+export function BidDetails({
   bid: { provider, vehicle, note, overlaps, status },
 }: {
   bid: Bid;
 }) {
   return (
-    <ul className="bid-facts">
+    <ul className="bid-details">
       <li>
         <Icon path={mdiClockCheckOutline} size={16} />
         {describeOnTimeRecord(provider)}
@@ -55,7 +55,7 @@ export function BidFacts({
       )}
       {status === 'placed' &&
         overlaps.map(overlap => (
-          <li key={overlap.appointmentId} className="bid-facts__warning">
+          <li key={overlap.appointmentId} className="bid-details__warning">
             <Icon path={mdiAlertOutline} size={16} />
             <span>
               Overlaps their{' '}
@@ -92,7 +92,7 @@ export function BidTile({
           {companyName}
         </Link>
       </div>
-      <BidFacts bid={bid} />
+      <BidDetails bid={bid} />
       {bid.status === 'placed' && (
         <Button
           variant="primary"

@@ -26,7 +26,7 @@ interface NewPasswordFormProps {
   email: string;
   /** When given, the form does not ask for the current password. */
   temporaryPassword?: string;
-  onChanged: () => void;
+  onChanged?: () => void;
 }
 
 export function NewPasswordForm({

@@ -13,7 +13,7 @@ type Step =
 interface SignInFlowProps {
   initialEmail?: string;
   notice?: string;
-  onSignedIn: (email: string) => void;
+  onSignedIn?: () => void;
 }
 
 export function SignInFlow({
@@ -74,7 +74,7 @@ export function SignInFlow({
           <NewPasswordForm
             email={step.email}
             temporaryPassword={step.password}
-            onChanged={() => onSignedIn(step.email)}
+            onChanged={onSignedIn}
           />
         </PublicLayout>
       );

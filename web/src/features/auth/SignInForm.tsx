@@ -12,7 +12,7 @@ import { combineResults, requireValue } from '../../parsing/result';
 interface SignInFormProps {
   initialEmail: string;
   notice?: string;
-  onSignedIn: (email: string) => void;
+  onSignedIn?: () => void;
   onPasswordChangeRequired: (login: Schemas['LoginInput']) => void;
   onForgotPassword: (email: string) => void;
 }
@@ -34,7 +34,7 @@ export function SignInForm({
     async submit(login) {
       try {
         await session.signIn(login);
-        onSignedIn(login.email);
+        onSignedIn?.();
       } catch (error) {
         if (!hasErrorCode(error, 'password_change_required')) {
           throw error;

@@ -7,10 +7,10 @@ export function SignInPage() {
   const navigate = useNavigate();
   const { state } = useLocation();
 
-  function enterSite() {
+  function openReturnPath() {
     queryClient.removeQueries();
     void navigate(state?.returnPath ?? '/', { replace: true });
   }
 
-  return <SignInFlow onSignedIn={enterSite} />;
+  return <SignInFlow onSignedIn={openReturnPath} />;
 }

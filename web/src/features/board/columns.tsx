@@ -3,7 +3,8 @@ import { formatUsd } from '../../../../src/utils/money';
 import { useProfile } from '../../api/profile';
 import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
-import { TwoLineCell, type Column } from '../../components/DataTable';
+import type { Column } from '../../components/DataTable';
+import { TwoLineCell } from '../../components/tableCells';
 import { RouteStops } from '../../components/RouteStops';
 import {
   describeNeeds,

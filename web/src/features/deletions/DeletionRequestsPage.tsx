@@ -4,12 +4,13 @@ import { Link } from 'react-router';
 import {
   completeDeletionRequest,
   useDeletionRequests,
-} from '../../api/providers';
+} from '../../api/deletionRequests';
 import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CompanyDate } from '../../components/CompanyDate';
-import { NameCell, type Column } from '../../components/DataTable';
+import type { Column } from '../../components/DataTable';
+import { NameCell } from '../../components/tableCells';
 import { DetailList } from '../../components/DetailList';
 import { EmptyState } from '../../components/EmptyState';
 import { ConfirmDialog } from '../../components/form/ConfirmDialog';

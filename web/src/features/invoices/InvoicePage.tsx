@@ -12,7 +12,7 @@ import { formatDateTime, joinParts } from '../../utils/format';
 import { TimelineCard } from '../trip/TimelineCard';
 import { TripMapCard } from '../trip/TripMapCard';
 import { ChargesCard } from './ChargesCard';
-import { InvoiceFactsCard } from './InvoiceFactsCard';
+import { TripSummaryCard } from './TripSummaryCard';
 
 function InvoiceView({ invoice }: { invoice: Schemas['StaffInvoice'] }) {
   const appointment = useAppointment(invoice.appointmentId);
@@ -45,7 +45,7 @@ function InvoiceView({ invoice }: { invoice: Schemas['StaffInvoice'] }) {
       <div className="columns columns--aside-first">
         <div className="stack">
           <ChargesCard invoice={invoice} />
-          <InvoiceFactsCard invoice={invoice} appointment={appointment.data} />
+          <TripSummaryCard invoice={invoice} appointment={appointment.data} />
         </div>
         <div className="stack">
           <QueryState query={appointment}>

@@ -47,7 +47,6 @@ export function PinMap({
       height={height}
       onClick={coordinate => placePin(nextPin, coordinate)}
     >
-      {' '}
       {children}
       {coordinates.length === 0 &&
         landmarks.map(location => (

@@ -20,15 +20,15 @@ export function toStopTexts(location: Schemas['LocationOutput']) {
   };
 }
 
-/** Catches the commonest slip in American coordinates: a longitude without its minus sign. */
+/** Rejects a positive longitude when `timeZone` is American, which means a missing minus sign. */
 function parseCoordinateInZone(
   text: string,
   timeZone: string,
 ): ReturnType<typeof parseCoordinate> {
   const result = parseCoordinate(text);
-  const isOnWrongSide =
+  const isMinusSignMissing =
     timeZone.startsWith('America/') && (result.value?.lng ?? 0) > 0;
-  return isOnWrongSide
+  return isMinusSignMissing
     ? {
         error:
           'That is east of Greenwich. In the Americas, the longitude needs a minus sign.',

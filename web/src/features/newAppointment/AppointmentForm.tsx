@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useNavigate } from 'react-router';
-import { createAppointment } from '../../api/appointments';
 import { getServerNow } from '../../api/serverClock';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/form/fields';
@@ -12,9 +11,7 @@ import {
 } from '../../components/form/UnsavedChangesGuard';
 import { useApiForm } from '../../components/form/useApiForm';
 import { Page } from '../../components/Page';
-import { useShowToast } from '../../components/Toast';
 import { usePreferences } from '../../hooks/usePreferences';
-import { formatCount } from '../../utils/format';
 import {
   LocationDialog,
   type LocationTexts,
@@ -23,7 +20,9 @@ import { ContactFields } from '../patient/ContactFields';
 import { OfferSummary } from './OfferSummary';
 import { parseAppointment } from './parseAppointment';
 import { RouteCard } from './RouteCard';
-import { ScheduleCard, ServiceCard } from './ServiceCards';
+import { ScheduleCard } from './ScheduleCard';
+import { ServiceCard } from './ServiceCard';
+import { useSendOffer } from './useSendOffer';
 import type { AppointmentValues } from './values';
 
 export function AppointmentForm({
@@ -34,21 +33,14 @@ export function AppointmentForm({
   subtitle: string;
 }) {
   const navigate = useNavigate();
-  const showToast = useShowToast();
   const { distanceUnit } = usePreferences();
   const [locationToSave, setLocationToSave] = useState<LocationTexts>();
-  // Repeating a request whose response was lost then sends no second offer.
-  const [requestId] = useState(() =>
-    window.isSecureContext ? crypto.randomUUID() : undefined,
-  );
+  const sendOffer = useSendOffer();
   const form = useApiForm({
     defaultValues: initialValues,
     parse: values => parseAppointment(values, getServerNow(), distanceUnit),
-    submit: body => createAppointment({ ...body, id: requestId }),
-    onSuccess({ id, offerCount }) {
-      showToast({
-        message: `Offer sent to ${formatCount(offerCount, 'provider')}.`,
-      });
+    submit: sendOffer,
+    onSuccess({ id }) {
       void navigate(`/appointments/${id}`, {
         replace: true,
         state: SAVED_STATE,
@@ -97,7 +89,7 @@ export function AppointmentForm({
           onClose={() => setLocationToSave(undefined)}
         />
       )}
-      <UnsavedChangesGuard isDirty={form.isDirty} />
+      <UnsavedChangesGuard form={form} />
     </Page>
   );
 }

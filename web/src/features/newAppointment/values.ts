@@ -3,7 +3,9 @@ import { toStopTexts, type Stop, type StopValues } from '../locations/location';
 import { toContactValues, type ContactValues } from '../patient/patientContact';
 import {
   DEFAULT_DEADLINE_VALUES,
+  EMPTY_RETURN_VALUES,
   toDateAndTimeTexts,
+  toReturnValues,
   type DeadlineValues,
   type PickupValues,
   type ReturnValues,
@@ -42,8 +44,7 @@ export function createEmptyValues(timeZone: string): AppointmentValues {
     pickupDate: '',
     scheduledPickupAt: '',
     roundTrip: false,
-    returnDate: '',
-    returnPickupAt: '',
+    ...EMPTY_RETURN_VALUES,
     pickupAddress: '',
     pickupArea: '',
     pickupCoordinate: '',
@@ -99,8 +100,7 @@ export function createDuplicateValues(source: Appointment): AppointmentValues {
       source.timeZone,
     ).time,
     roundTrip: source.roundTrip,
-    returnPickupAt: toDateAndTimeTexts(source.returnPickupAt, source.timeZone)
-      .time,
+    ...toReturnValues(source),
   };
 }
 
@@ -119,7 +119,7 @@ export function createReturnValues(source: Appointment): AppointmentValues {
       source.timeZone,
     ).time,
     roundTrip: false,
-    returnPickupAt: '',
+    ...EMPTY_RETURN_VALUES,
     driverInstructions: '',
   };
 }

@@ -12,11 +12,8 @@ import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { useApiForm } from '../../components/form/useApiForm';
 import { PublicLayout } from '../../components/PublicLayout';
 import { QueryState } from '../../components/QueryState';
-import {
-  parseProvider,
-  ProviderFields,
-  toProviderValues,
-} from '../providers/ProviderFields';
+import { ProviderFields } from '../providers/ProviderFields';
+import { parseProvider, toProviderValues } from '../providers/providerValues';
 import { DocumentUploader } from './DocumentUploader';
 
 interface OnboardingProps {
@@ -47,7 +44,7 @@ function OnboardingForm({
           Submit for review
         </Button>
       </Form>
-      <UnsavedChangesGuard isDirty={form.isDirty} />
+      <UnsavedChangesGuard form={form} />
     </FormProvider>
   );
 }

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import {
+  fetchProvider,
   reinstateProvider,
   suspendProvider,
   updateProvider,
@@ -12,13 +14,15 @@ import {
 } from '../../components/form/ConfirmDialog';
 import { FormDialog } from '../../components/form/FormDialog';
 import { useDialogForm } from '../../components/form/useDialogForm';
+import { pickChangedValues } from '../../parsing/result';
 import { formatCount } from '../../utils/format';
 import { CommitmentList } from './CommitmentList';
+import { ProviderFields } from './ProviderFields';
 import {
   parseProvider,
-  ProviderFields,
+  parseProviderFields,
   toProviderValues,
-} from './ProviderFields';
+} from './providerValues';
 
 export interface ProviderDialogProps {
   provider: Schemas['StaffProviderDetail'];
@@ -26,10 +30,16 @@ export interface ProviderDialogProps {
 }
 
 export function EditProviderDialog({ provider, onClose }: ProviderDialogProps) {
+  const [initialValues] = useState(() => toProviderValues(provider));
   const form = useDialogForm({
-    defaultValues: toProviderValues(provider),
+    defaultValues: initialValues,
     parse: parseProvider,
-    submit: body => updateProvider(provider.id, body),
+    // The request replaces every field, so an untouched one takes a colleague's latest value.
+    submit: async parsed =>
+      updateProvider(provider.id, {
+        ...toProviderValues(await fetchProvider(provider.id)),
+        ...pickChangedValues(parsed, parseProviderFields(initialValues)),
+      }),
     successMessage: 'Provider saved.',
     onClose,
   });

@@ -2,7 +2,8 @@ import { Link } from 'react-router';
 import type { Schemas } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { CompanyDate } from '../../components/CompanyDate';
-import { NameCell, TwoLineCell, type Column } from '../../components/DataTable';
+import type { Column } from '../../components/DataTable';
+import { NameCell, TwoLineCell } from '../../components/tableCells';
 import {
   describeOnTimeRecord,
   getProviderBadge,

@@ -1,3 +1,4 @@
+import type { Appointment } from '../../api/types';
 import { parseDate } from '../../parsing/date';
 import { discardValue, type ParseResult } from '../../parsing/result';
 import { parseTimeOnDate } from '../../parsing/time';
@@ -29,7 +30,7 @@ export interface DeadlineValues {
   bidDeadline: string;
 }
 
-export interface Clock {
+interface Clock {
   nowMs: number;
   timeZone: string;
 }
@@ -38,6 +39,11 @@ export const DEFAULT_DEADLINE_VALUES: DeadlineValues = {
   deadlinePreset: 'auto',
   deadlineDate: 'Today',
   bidDeadline: '',
+};
+
+export const EMPTY_RETURN_VALUES: ReturnValues = {
+  returnDate: '',
+  returnPickupAt: '',
 };
 
 export function parseDateAndTime(
@@ -69,6 +75,20 @@ export function toDateAndTimeTexts(
     date: formatFullDate(wallTime),
     time: formatTime(wallTime) + zoneSuffix,
   };
+}
+
+/** Prefills a copied return. An empty date means the pickup's day, so a later day is spelled out. */
+export function toReturnValues({
+  scheduledPickupAt,
+  returnPickupAt,
+  timeZone,
+}: Pick<
+  Appointment,
+  'scheduledPickupAt' | 'returnPickupAt' | 'timeZone'
+>): ReturnValues {
+  const { date, time } = toDateAndTimeTexts(returnPickupAt, timeZone);
+  const pickupDate = toDateAndTimeTexts(scheduledPickupAt, timeZone).date;
+  return { returnDate: date === pickupDate ? '' : date, returnPickupAt: time };
 }
 
 function requireAfter(

@@ -1,7 +1,7 @@
 import type { Appointment, Schemas } from '../../api/types';
 
 type EventType = Schemas['TripEventType'];
-export type StepType = Schemas['StaffStepInput']['type'];
+type StepType = Schemas['StaffStepInput']['type'];
 
 const EVENT_LABELS: Record<EventType, string> = {
   en_route: 'En route',

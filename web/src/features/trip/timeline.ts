@@ -15,7 +15,7 @@ import { getEventLabel } from './steps';
 
 type TripEvent = Schemas['StaffTripEvent'];
 
-export interface TimelineEntry {
+interface TimelineEntry {
   at: string;
   title: string;
   icon: string;

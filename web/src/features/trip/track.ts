@@ -3,7 +3,7 @@ import type { Schemas } from '../../api/types';
 type Point = Schemas['TrackPointOutput'];
 type Gap = Pick<Schemas['StaffTripEvent'], 'at' | 'endedAt'>;
 
-export interface TrackSegment {
+interface TrackSegment {
   kind: 'track' | 'gap';
   points: Point[];
 }

@@ -8,6 +8,7 @@ import { getServerNow } from '../../../api/serverClock';
 import type { Appointment, Schemas } from '../../../api/types';
 import { ReasonField } from '../../../components/form/fields';
 import { FormDialog } from '../../../components/form/FormDialog';
+import { SAVED_STATE } from '../../../components/form/UnsavedChangesGuard';
 import { useApiForm } from '../../../components/form/useApiForm';
 import { useShowToast } from '../../../components/Toast';
 import { combineResults } from '../../../parsing/result';
@@ -20,10 +21,12 @@ import {
 } from '../../schedule/DateTimeFields';
 import {
   DEFAULT_DEADLINE_VALUES,
+  EMPTY_RETURN_VALUES,
   parseDeadline,
   parsePickup,
   parseReturn,
   toDateAndTimeTexts,
+  toReturnValues,
 } from '../../schedule/schedule';
 import type { CorrectionProps } from './types';
 
@@ -57,10 +60,7 @@ function ReofferDialog({
     defaultValues: {
       pickupDate: pickupTexts.date,
       scheduledPickupAt: pickupTexts.time,
-      returnDate: '',
-      returnPickupAt: isReturnEditable
-        ? toDateAndTimeTexts(appointment.returnPickupAt, timeZone).time
-        : '',
+      ...(isReturnEditable ? toReturnValues(appointment) : EMPTY_RETURN_VALUES),
       ...DEFAULT_DEADLINE_VALUES,
       reason: '',
     },
@@ -79,7 +79,7 @@ function ReofferDialog({
       showToast({
         message: `New offer sent to ${formatCount(offerCount, 'provider')}.`,
       });
-      void navigate(`/appointments/${id}`);
+      void navigate(`/appointments/${id}`, { state: SAVED_STATE });
     },
   });
 

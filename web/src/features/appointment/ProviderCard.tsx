@@ -4,14 +4,10 @@ import { formatUsd } from '../../../../src/utils/money';
 import type { Appointment } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { DetailList } from '../../components/DetailList';
 import { Item } from '../../components/ItemList';
 import { PhoneLink } from '../../components/PhoneLink';
-import { MOBILITIES } from '../../labels/appointments';
 import { INVOICE_STATUSES } from '../../labels/invoices';
-import { getLanguageName } from '../../labels/languages';
 import { describeVehicle, formatVehicleName } from '../../labels/providers';
-import { formatDateTime, formatMinutes, joinParts } from '../../utils/format';
 
 export function ProviderCard({
   appointment: { bids, awardedBidId, vehicle, invoice },
@@ -63,41 +59,6 @@ export function ProviderCard({
           />
         )}
       </ul>
-    </Card>
-  );
-}
-
-function describeReturn({ roundTrip, returnPickupAt }: Appointment): string {
-  if (!roundTrip) {
-    return 'One way';
-  }
-  return returnPickupAt ? formatDateTime(returnPickupAt) : 'Patient will call';
-}
-
-export function DetailsCard({ appointment }: { appointment: Appointment }) {
-  const { languageCode, sessionDurationMin, patientPhone, patientLanguage } =
-    appointment;
-  const hasRide = appointment.serviceType !== 'interpreting';
-  return (
-    <Card title="Details">
-      <DetailList
-        details={{
-          Claim: appointment.claimNumber,
-          Mobility: hasRide && MOBILITIES[appointment.mobility].label,
-          Interpreting:
-            languageCode &&
-            joinParts(
-              getLanguageName(languageCode),
-              sessionDurationMin !== null && formatMinutes(sessionDurationMin),
-            ),
-          Return: hasRide && describeReturn(appointment),
-          'Bid deadline': formatDateTime(appointment.bidDeadline),
-          Phone: patientPhone && <PhoneLink phone={patientPhone} />,
-          'E-mail': appointment.patientEmail,
-          Speaks: patientLanguage && getLanguageName(patientLanguage),
-          Instructions: appointment.driverInstructions,
-        }}
-      />
     </Card>
   );
 }

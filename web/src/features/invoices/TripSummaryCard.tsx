@@ -22,7 +22,7 @@ function describeWait({ events, timeZone }: Appointment): string | undefined {
   return `${formatMinutes(waitMin)}, from ${formatTime(toWallTime(arrival.at, timeZone))}`;
 }
 
-export function InvoiceFactsCard({
+export function TripSummaryCard({
   invoice,
   appointment,
 }: {
