@@ -1,9 +1,14 @@
-import { defineTours } from '../website/tours/defineTours';
+import { defineScenarioTests } from '../website/scenarios/defineScenarioTests';
 
-defineTours('website screenshots', async (page, stateName) => {
+defineScenarioTests('website screenshots', async (page, stateName) => {
+  // A dialog is positioned in the viewport, and a list may be hundreds of rows long.
+  const fullPage = (await page.locator('dialog, table').count()) === 0;
   await page.screenshot({
     path: `screenshots/website/${stateName}.png`,
-    // A dialog is placed in the viewport, and a list may be hundreds of rows long.
-    fullPage: (await page.locator('dialog, table').count()) === 0,
+    fullPage,
+    // Extends the sticky sidebar to the height of a full-page capture.
+    style: fullPage
+      ? '.sidebar .sidebar__content { position: static; height: 100%; }'
+      : '',
   });
 });

@@ -1,9 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect } from './fixtures';
-import { defineTours } from './tours/defineTours';
+import { defineScenarioTests } from './scenarios/defineScenarioTests';
 
-defineTours('passes axe', async (page, stateName) => {
+defineScenarioTests('passes axe', async (page, stateName) => {
   const axe = new AxeBuilder({ page });
   // The dark scheme changes only colors.
   const { violations } = await (

@@ -2,71 +2,74 @@ import { expect, test } from './fixtures';
 
 const REASON = { Reason: 'The clinic called.' };
 
-test('cancelling records the reason', async ({ site, createAssignment }) => {
-  await site.open(`/appointments/${(await createAssignment()).id}`);
+test('cancelling records the reason', async ({ website, createAssignment }) => {
+  await website.open(`/appointments/${(await createAssignment()).id}`);
 
-  await site.chooseAction('Cancel appointment');
-  await site.submitDialog('Cancel appointment', REASON);
+  await website.chooseAction('Cancel appointment');
+  await website.submitDialog('Cancel appointment', REASON);
 
-  await expect(site.getCard('Timeline')).toContainText(
+  await expect(website.getCard('Timeline')).toContainText(
     /Appointment cancelled.*The clinic called\./,
   );
 });
 
 test('editing changes the contact and the instructions', async ({
-  site,
+  website,
   createAssignment,
 }) => {
-  await site.open(`/appointments/${(await createAssignment()).id}`);
+  await website.open(`/appointments/${(await createAssignment()).id}`);
 
-  await site.getButton('Edit details').click();
-  await site.submitDialog('Save changes', {
+  await website.getButton('Edit details').click();
+  await website.submitDialog('Save changes', {
     Phone: '6025550177',
     'Instructions for the provider': '<b>Gate</b> 4',
     ...REASON,
   });
 
-  await expect(site.getCard('Details')).toContainText(
+  await expect(website.getCard('Details')).toContainText(
     /\(602\) 555-0177.*<b>Gate<\/b> 4/,
   );
 });
 
 test("editing keeps a colleague's change to another field", async ({
-  site,
+  website,
   staffApi,
   createAssignment,
 }) => {
   const { id } = await createAssignment();
-  await site.open(`/appointments/${id}`);
-  await site.getButton('Edit details').click();
+  await website.open(`/appointments/${id}`);
+  await website.getButton('Edit details').click();
   await staffApi.patch(`/staff/appointments/${id}`, {
     claimNumber: 'WC-77001',
     reason: 'The claim was renumbered.',
   });
 
-  await site.submitDialog('Save changes', { Phone: '6025550177', ...REASON });
+  await website.submitDialog('Save changes', {
+    Phone: '6025550177',
+    ...REASON,
+  });
 
-  await expect(site.getCard('Details')).toContainText(
+  await expect(website.getCard('Details')).toContainText(
     /WC-77001.*\(602\) 555-0177/,
   );
 });
 
 test('rescheduling opens a linked offer at the new time', async ({
-  site,
+  website,
   staffApi,
   createAssignment,
 }) => {
   const { id } = await createAssignment();
-  await site.open(`/appointments/${id}`);
+  await website.open(`/appointments/${id}`);
 
-  await site.chooseAction('Reschedule');
-  await site.submitDialog('Send new offer', {
+  await website.chooseAction('Reschedule');
+  await website.submitDialog('Send new offer', {
     'Pickup date': 'fri',
     'Pickup time': '2:15p',
     ...REASON,
   });
 
-  expect(await staffApi.getAppointment(site.getRecordId())).toMatchObject({
+  expect(await staffApi.getAppointment(website.getRecordId())).toMatchObject({
     status: 'offered',
     replacesAppointmentId: id,
     scheduledPickupAt: expect.stringContaining('T14:15:00'),
@@ -74,14 +77,14 @@ test('rescheduling opens a linked offer at the new time', async ({
 });
 
 test('replacing the provider links the cancelled appointment to a new offer', async ({
-  site,
+  website,
   page,
   createAssignment,
 }) => {
-  await site.open(`/appointments/${(await createAssignment()).id}`);
+  await website.open(`/appointments/${(await createAssignment()).id}`);
 
-  await site.chooseAction('Replace provider');
-  await site.submitDialog('Send new offer', REASON);
+  await website.chooseAction('Replace provider');
+  await website.submitDialog('Send new offer', REASON);
   await page.getByRole('link', { name: 'an earlier appointment' }).click();
 
   await expect(
@@ -90,7 +93,7 @@ test('replacing the provider links the cancelled appointment to a new offer', as
 });
 
 test('staff change the vehicle after the provider’s limit', async ({
-  site,
+  website,
   createAssignment,
   createProviderApi,
 }) => {
@@ -103,19 +106,19 @@ test('staff change the vehicle after the provider’s limit', async ({
     capacity: 4,
     wheelchairAccessible: false,
   });
-  await site.open(`/appointments/${id}`);
+  await website.open(`/appointments/${id}`);
 
-  await site.chooseAction('Change vehicle');
-  await site
+  await website.chooseAction('Change vehicle');
+  await website
     .getField('New vehicle')
     .selectOption('Green Kia Soul · SPARE1 · Seats 4');
-  await site.submitDialog('Change vehicle', REASON);
+  await website.submitDialog('Change vehicle', REASON);
 
-  await expect(site.getCard('Provider')).toContainText('Green Kia Soul');
+  await expect(website.getCard('Provider')).toContainText('Green Kia Soul');
 });
 
 test('staff finish a trip whose phone died', async ({
-  site,
+  website,
   devApi,
   createAssignment,
   uploadSteps,
@@ -124,39 +127,39 @@ test('staff finish a trip whose phone died', async ({
   await uploadSteps(id, 'en_route', 'at_pickup');
   await devApi.advanceClock(5 * 60);
   await devApi.runJobs();
-  await site.open(`/appointments/${id}`);
+  await website.open(`/appointments/${id}`);
 
-  await site.getButton('Record a step').click();
-  await site.submitDialog('Record step', REASON);
-  await expect(site.getCard('Timeline')).toContainText('Patient on board');
-  await site.chooseAction('Record a step');
-  await site.submitDialog('Record step', REASON);
+  await website.getButton('Record a step').click();
+  await website.submitDialog('Record step', REASON);
+  await expect(website.getCard('Timeline')).toContainText('Patient on board');
+  await website.chooseAction('Record a step');
+  await website.submitDialog('Record step', REASON);
 
-  await expect(site.getCard('Provider')).toContainText('INV-');
+  await expect(website.getCard('Provider')).toContainText('INV-');
 });
 
 test('a recorded no-show follows the waiting rule', async ({
-  site,
+  website,
   page,
   createAssignment,
   uploadSteps,
 }) => {
   const { id } = await createAssignment();
   await uploadSteps(id, 'en_route', 'at_pickup');
-  await site.open(`/appointments/${id}`);
+  await website.open(`/appointments/${id}`);
 
-  await site.chooseAction('Record a step');
+  await website.chooseAction('Record a step');
   await page.getByRole('radio', { name: 'No-show' }).check();
-  await site.fillFields(REASON);
-  await site.getButton('Record step').click();
+  await website.fillFields(REASON);
+  await website.getButton('Record step').click();
 
-  await expect(site.dialog.getByRole('alert')).toContainText(
+  await expect(website.dialog.getByRole('alert')).toContainText(
     'hadn’t waited long enough',
   );
 });
 
 test('calling a patient who has no e-mail clears the item', async ({
-  site,
+  website,
   devApi,
   staffApi,
   createProviderApi,
@@ -168,18 +171,20 @@ test('calling a patient who has no e-mail clears the item', async ({
   await createProviderApi('provider').placeBid(id, 9000);
   const { vehicle } = await staffApi.awardBid(id);
   await devApi.runJobs();
-  await site.open(`/appointments/${id}`);
+  await website.open(`/appointments/${id}`);
 
-  await site.getButton('Show what to say').click();
-  await expect(site.dialog).toContainText(String(vehicle?.plate));
-  await site.submitDialog('I told the patient');
+  await website.getButton('Show what to say').click();
+  await expect(website.dialog).toContainText(String(vehicle?.plate));
+  await website.submitDialog('I told the patient');
 
-  await expect(site.getCard('Patient notices')).toContainText('Told by phone');
-  await expect(site.getButton('Show what to say')).toBeHidden();
+  await expect(website.getCard('Patient notices')).toContainText(
+    'Told by phone',
+  );
+  await expect(website.getButton('Show what to say')).toBeHidden();
 });
 
 test('steps that arrive after a cancellation can be marked as reviewed', async ({
-  site,
+  website,
   staffApi,
   createAssignment,
   uploadSteps,
@@ -187,29 +192,48 @@ test('steps that arrive after a cancellation can be marked as reviewed', async (
   const { id } = await createAssignment();
   await staffApi.cancelAppointment(id);
   await uploadSteps(id, 'en_route');
-  await site.open(`/appointments/${id}`);
+  await website.open(`/appointments/${id}`);
 
-  await site.getButton('Mark as reviewed').click();
-  await site.submitDialog('Mark as reviewed');
+  await website.getButton('Mark as reviewed').click();
+  await website.submitDialog('Mark as reviewed');
 
-  await expect(site.getCard('Timeline')).toContainText('Late steps reviewed');
-  await expect(site.getButton('Mark as reviewed')).toBeHidden();
+  await expect(website.getCard('Timeline')).toContainText(
+    'Late steps reviewed',
+  );
+  await expect(website.getButton('Mark as reviewed')).toBeHidden();
 });
 
 test('replacing a provider who missed the pickup asks for a new time', async ({
-  site,
+  website,
   devApi,
   createAssignment,
 }) => {
   const { id } = await createAssignment();
   await devApi.advanceClock(50 * 60);
-  await site.open(`/appointments/${id}`);
+  await website.open(`/appointments/${id}`);
 
-  await site.getButton('Replace provider').click();
-  await site.fillFields(REASON);
-  await site.getButton('Send new offer').click();
+  await website.getButton('Replace provider').click();
+  await website.fillFields(REASON);
+  await website.getButton('Send new offer').click();
 
-  await expect(site.getField('Pickup time')).toHaveAccessibleDescription(
+  await expect(website.getField('Pickup time')).toHaveAccessibleDescription(
     'That time has already passed.',
   );
+});
+
+test('the browser’s Back asks before it discards a typed reason', async ({
+  website,
+  page,
+  staffApi,
+}) => {
+  await staffApi.createAppointment({}, { patientFirstName: 'Zelda' });
+  await website.open('/?view=all&q=zelda');
+  await website.getRowLinks().click();
+  await website.chooseAction('Cancel appointment');
+  await website.fillFields(REASON);
+
+  await page.evaluate(() => window.history.back());
+  await website.getButton('Keep editing').click();
+
+  await expect(website.getField('Reason')).toHaveValue(REASON.Reason);
 });

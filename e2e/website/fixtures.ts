@@ -11,13 +11,23 @@ type StepType = Schemas['StepInput']['type'];
 
 export const INVITEE_EMAIL = 'noor@cactuscab.example';
 
+export const ZEPHYR_CLINIC = {
+  name: 'Zephyr Clinic',
+  address: '12 N Sample St',
+  area: 'Tempe',
+  lat: 33.42,
+  lng: -111.94,
+};
+
 export interface WebsiteFixtures {
   /** The website without a session. A page error fails the test. */
-  guestSite: Website;
+  guestWebsite: Website;
   /** The website, signed in as the seeded staff member. */
-  site: Website;
+  website: Website;
   /** Uploads steps as the seeded provider's phone does, at the current server time. */
   uploadSteps(appointmentId: string, ...types: StepType[]): Promise<void>;
+  /** Uploads a position near Phoenix as the seeded provider's phone does. */
+  uploadPoint(appointmentId: string, recordedAt: Date): Promise<void>;
   /** Runs a $100.00 trip with 25 minutes at pickup, and returns its invoice. */
   createInvoice(): Promise<NonNullable<Appointment['invoice']>>;
   /** Invites `INVITEE_EMAIL`, and returns the path of the e-mailed link. */
@@ -31,16 +41,16 @@ export const test = base.extend<WebsiteFixtures>({
   // Not the company's zone, so that a time shown in the browser's zone fails a test.
   timezoneId: 'Asia/Tokyo',
 
-  async guestSite({ page }, provide) {
+  async guestWebsite({ page }, provide) {
     const pageErrors: Error[] = [];
     page.on('pageerror', error => pageErrors.push(error));
     await provide(new Website(page));
     expect(pageErrors).toEqual([]);
   },
 
-  async site({ guestSite }, provide) {
-    await guestSite.signIn(logins.staff);
-    await provide(guestSite);
+  async website({ guestWebsite }, provide) {
+    await guestWebsite.signIn(logins.staff);
+    await provide(guestWebsite);
   },
 
   getServerTime: ({ devApi }, provide) =>
@@ -60,6 +70,16 @@ export const test = base.extend<WebsiteFixtures>({
       }
     });
   },
+
+  uploadPoint: ({ createProviderApi }, provide) =>
+    provide(async (appointmentId, recordedAt) => {
+      await createProviderApi('provider').post(
+        `/assignments/${appointmentId}/points`,
+        {
+          points: [{ lat: 33.45, lng: -112.07, accuracyM: 8, recordedAt }],
+        },
+      );
+    }),
 
   createInvoice: (
     { createAssignment, uploadSteps, devApi, staffApi },

@@ -48,23 +48,23 @@ async function runOperatorCommand(): Promise<Credentials> {
 
 /** Invites, onboards and approves a provider, who then signs in and adds a vehicle. */
 async function enrollProvider(
-  site: Website,
+  website: Website,
   phone: Preview,
   devApi: DevApi,
   companyName: string,
   email: string,
 ): Promise<ProviderApp> {
-  await site.open('/providers');
-  await site.getButton('Invite provider').click();
-  await site.submitDialog('Send invitation', { 'E-mail': email });
+  await website.open('/providers');
+  await website.getButton('Invite provider').click();
+  await website.submitDialog('Send invitation', { 'E-mail': email });
 
-  await site.open(await readOnboardingPath(devApi, email));
-  await site.submitOnboarding(companyName);
+  await website.open(await readOnboardingPath(devApi, email));
+  await website.submitOnboarding(companyName);
 
-  await site.open('/providers?status=invited');
-  await site.page.getByRole('link', { name: companyName }).click();
-  await site.getButton('Approve').click();
-  await site.submitDialog('Approve provider');
+  await website.open('/providers?status=invited');
+  await website.page.getByRole('link', { name: companyName }).click();
+  await website.getButton('Approve').click();
+  await website.submitDialog('Approve provider');
 
   const app = new ProviderApp(phone.page);
   await app.submitSignIn({
@@ -81,7 +81,7 @@ async function enrollProvider(
 }
 
 test('a new company goes from the operator command to an accepted invoice', async ({
-  guestSite: site,
+  guestWebsite: website,
   devApi,
   createPreview,
   getServerTime,
@@ -90,16 +90,18 @@ test('a new company goes from the operator command to an accepted invoice', asyn
 
   await test.step('create the company and sign in', async () => {
     const credentials = await runOperatorCommand();
-    await site.open();
-    await site.submitSignIn(credentials);
-    await site.saveNewPassword(NEW_PASSWORD);
-    await expect(site.page.getByText('Nothing needs attention')).toBeVisible();
+    await website.open();
+    await website.submitSignIn(credentials);
+    await website.saveNewPassword(NEW_PASSWORD);
+    await expect(
+      website.page.getByText('Nothing needs attention'),
+    ).toBeVisible();
   });
 
   const phone = await createPreview();
   const winner = await test.step('enroll the first provider', () =>
     enrollProvider(
-      site,
+      website,
       phone,
       devApi,
       'Cactus Cab',
@@ -107,7 +109,7 @@ test('a new company goes from the operator command to an accepted invoice', asyn
     ));
   const competitor = await test.step('enroll the second provider', async () =>
     enrollProvider(
-      site,
+      website,
       await createPreview(),
       devApi,
       'Mesa Vans',
@@ -117,8 +119,8 @@ test('a new company goes from the operator command to an accepted invoice', asyn
   const appointmentId =
     await test.step('offer a ride in 50 minutes', async () => {
       const pickupAt = await getServerTime(50);
-      await site.open('/appointments/new');
-      await site.fillRide({
+      await website.open('/appointments/new');
+      await website.fillRide({
         'Pickup date': pickupAt.toLocaleDateString('en-US', {
           timeZone: TIME_ZONE,
         }),
@@ -127,8 +129,10 @@ test('a new company goes from the operator command to an accepted invoice', asyn
           timeStyle: 'short',
         }),
       });
-      await expect(site.getCard('Offer')).toContainText('2 eligible providers');
-      return site.sendOffer();
+      await expect(website.getCard('Offer')).toContainText(
+        '2 eligible providers',
+      );
+      return website.sendOffer();
     });
 
   await test.step('receive two bids and award the lower one', async () => {
@@ -136,14 +140,14 @@ test('a new company goes from the operator command to an accepted invoice', asyn
     await winner.submitBid('100');
     await competitor.openOffer(appointmentId);
     await competitor.submitBid('120');
-    await expect(site.getCard('Bids')).toContainText(/\$100\.00.*\$120\.00/);
-    await site.getButton('Award to Cactus Cab').click();
-    await site.submitDialog('Award for $100.00');
+    await expect(website.getCard('Bids')).toContainText(/\$100\.00.*\$120\.00/);
+    await website.getButton('Award to Cactus Cab').click();
+    await website.submitDialog('Award for $100.00');
     await expect(competitor.getText(/not selected/i)).toBeVisible();
   });
 
   await test.step('see the live view move with the phone', async () => {
-    const liveView = site.getCard('Live view');
+    const liveView = website.getCard('Live view');
     const getPositionCount = async () =>
       Number(
         /(\d+) positions? tracked/.exec(await liveView.innerText())?.[1] ?? 0,
@@ -154,7 +158,7 @@ test('a new company goes from the operator command to an accepted invoice', asyn
     await phone.drive(100);
     await expect(pin).toBeVisible();
     // Zooming stops the view from following the track, so only the pin moves.
-    await site.getButton('Zoom out', liveView).click();
+    await website.getButton('Zoom out', liveView).click();
     const [countBefore, boxBefore] = [
       await getPositionCount(),
       await pin.boundingBox(),
@@ -176,12 +180,12 @@ test('a new company goes from the operator command to an accepted invoice', asyn
   });
 
   await test.step('accept the invoice and see it in the app', async () => {
-    await site
+    await website
       .getCard('Provider')
       .getByRole('link', { name: /^INV-\d{4}-00001$/ })
       .click();
-    await site.getButton('Accept').click();
-    await site.submitDialog('Accept $100.00');
+    await website.getButton('Accept').click();
+    await website.submitDialog('Accept $100.00');
     await expect(winner.getText(/^Accepted$/)).toBeVisible();
   });
 });

@@ -1,28 +1,22 @@
-import { expect, test } from './fixtures';
+import { expect, test, ZEPHYR_CLINIC } from './fixtures';
 
-test.beforeEach(async ({ site, staffApi }) => {
-  await staffApi.post('/staff/saved-locations', {
-    name: 'Zephyr Clinic',
-    address: '12 N Sample St',
-    area: 'Tempe',
-    lat: 33.42,
-    lng: -111.94,
-  });
-  await site.open('/locations?q=zephyr');
+test.beforeEach(async ({ website, staffApi }) => {
+  await staffApi.post('/staff/saved-locations', ZEPHYR_CLINIC);
+  await website.open('/locations?q=zephyr');
 });
 
 test('renaming a location leaves no copy under the old name', async ({
-  site,
+  website,
 }) => {
-  await site.getButton('Edit Zephyr Clinic').click();
-  await site.submitDialog('Save location', { Name: 'Zephyr Hand Center' });
+  await website.getButton('Edit Zephyr Clinic').click();
+  await website.submitDialog('Save location', { Name: 'Zephyr Hand Center' });
 
-  await expect(site.getRow('Zephyr')).toHaveText([/Zephyr Hand Center/]);
+  await expect(website.getRow('Zephyr')).toHaveText([/Zephyr Hand Center/]);
 });
 
-test('a deleted location leaves the list', async ({ site, page }) => {
-  await site.getButton('Delete Zephyr Clinic').click();
-  await site.submitDialog('Delete location');
+test('a deleted location leaves the list', async ({ website, page }) => {
+  await website.getButton('Delete Zephyr Clinic').click();
+  await website.submitDialog('Delete location');
 
   await expect(page.getByText('No matches')).toBeVisible();
 });

@@ -1,14 +1,17 @@
 import { expect, test } from './fixtures';
 
-test('pasted input is stored in its clean form', async ({ site, staffApi }) => {
-  await site.open('/appointments/new');
-  await site.fillRide({
+test('pasted input is stored in its clean form', async ({
+  website,
+  staffApi,
+}) => {
+  await website.open('/appointments/new');
+  await website.fillRide({
     Phone: '+1 602.555.0199',
     'E-mail': 'Marisol <MQ@mail.example>',
     Distance: '10 mi',
   });
 
-  const appointment = await staffApi.getAppointment(await site.sendOffer());
+  const appointment = await staffApi.getAppointment(await website.sendOffer());
 
   expect(appointment).toMatchObject({
     patientLastInitial: 'Q',
@@ -22,90 +25,95 @@ test('pasted input is stored in its clean form', async ({ site, staffApi }) => {
 });
 
 test('an incomplete form names the problem and focuses its field', async ({
-  site,
+  website,
 }) => {
-  await site.open('/appointments/new');
-  await site.fillRide({ 'Pickup time': '9:30' });
+  await website.open('/appointments/new');
+  await website.fillRide({ 'Pickup time': '9:30' });
 
-  await site.getButton('Send offer').click();
+  await website.getButton('Send offer').click();
 
-  await expect(site.getField('Pickup time')).toBeFocused();
-  await expect(site.getField('Pickup time')).toHaveAccessibleDescription(
+  await expect(website.getField('Pickup time')).toBeFocused();
+  await expect(website.getField('Pickup time')).toHaveAccessibleDescription(
     'Add AM or PM to 9:30.',
   );
 });
 
 test('a failed save keeps the input and can be repeated', async ({
-  site,
+  website,
   page,
 }) => {
-  await site.open('/appointments/new');
-  await site.fillRide();
+  await website.open('/appointments/new');
+  await website.fillRide();
   await page.route('**/staff/appointments', route => route.abort(), {
     times: 1,
   });
-  await site.getButton('Send offer').click();
+  await website.getButton('Send offer').click();
   await expect(page.getByRole('alert')).toContainText('can’t be reached');
 
-  await site.sendOffer();
+  await website.sendOffer();
 
-  await expect(site.getHeading('Marisol Q.')).toBeVisible();
+  await expect(website.getHeading('Marisol Q.')).toBeVisible();
 });
 
-test('leaving a filled form asks first', async ({ site, page }) => {
-  await site.open('/appointments/new');
-  await site.getField('First name').fill('Marisol');
+test('leaving a filled form asks first', async ({ website, page }) => {
+  await website.open('/appointments/new');
+  await website.getField('First name').fill('Marisol');
 
   await page.getByRole('link', { name: 'Invoices' }).click();
-  await site.getButton('Keep editing').click();
+  await website.getButton('Keep editing').click();
 
-  await expect(site.getField('First name')).toHaveValue('Marisol');
+  await expect(website.getField('First name')).toHaveValue('Marisol');
 });
 
 test('a language that nobody offers shows that no provider is eligible', async ({
-  site,
+  website,
   page,
 }) => {
-  await site.open('/appointments/new');
+  await website.open('/appointments/new');
 
   await page.getByRole('radio', { name: 'Interpreting', exact: true }).check();
-  await site.getField('Language to interpret').selectOption('Yoruba');
+  await website.getField('Language to interpret').selectOption('Yoruba');
 
-  await expect(site.getCard('Offer')).toContainText('No eligible providers.');
+  await expect(website.getCard('Offer')).toContainText(
+    'No eligible providers.',
+  );
 });
 
-test('a click on the map fills in the coordinates', async ({ site, page }) => {
-  await site.open('/appointments/new');
+test('a click on the map fills in the coordinates', async ({
+  website,
+  page,
+}) => {
+  await website.open('/appointments/new');
 
   await page.getByRole('group', { name: 'Map for placing pins' }).click();
 
   await expect(
-    site.getField('Coordinates', site.getStop('Pickup')),
+    website.getField('Coordinates', website.getStop('Pickup')),
   ).toHaveValue(/^\d+\.\d+, -\d+\.\d+$/);
 });
 
-test('a saved location fills in a stop', async ({ site, page }) => {
-  await site.open('/locations');
-  await site.getButton('Add location').click();
-  await site.submitDialog('Save location', {
+test('a saved location fills in a stop', async ({ website, page }) => {
+  await website.open('/locations');
+  await website.getButton('Add location').click();
+  await website.submitDialog('Save location', {
     Name: 'Zephyr Hand Clinic',
     'Street address': '12 N Sample St',
     Area: 'Tempe',
     Coordinates: '33.42, -111.94',
   });
-  await site.open('/appointments/new');
+  await website.open('/appointments/new');
 
-  await site.getField('Destination address').fill('zephyr');
+  await website.getField('Destination address').fill('zephyr');
   await page.getByRole('option', { name: 'Zephyr Hand Clinic' }).click();
 
   await expect(
-    site.getField('Coordinates', site.getStop('Destination')),
+    website.getField('Coordinates', website.getStop('Destination')),
   ).toHaveValue('33.42, -111.94');
 });
 
-test('an address search result fills in a stop', async ({ site, page }) => {
+test('an address search result fills in a stop', async ({ website, page }) => {
   // The test server has no geocoder, so its answer is supplied here.
-  await site.overrideProfile({ hasGeocoder: true });
+  await website.overrideProfile({ hasGeocoder: true });
   await page.route('**/staff/address-searches', route =>
     route.fulfill({
       json: {
@@ -121,24 +129,24 @@ test('an address search result fills in a stop', async ({ site, page }) => {
       },
     }),
   );
-  await site.open('/appointments/new');
+  await website.open('/appointments/new');
 
-  await site.getField('Pickup address').fill('77 quail');
+  await website.getField('Pickup address').fill('77 quail');
   await page.getByRole('option', { name: 'Search for' }).click();
   await page.getByRole('option', { name: '77 Quail Rd, Mesa' }).click();
 
-  await expect(site.getField('Area', site.getStop('Pickup'))).toHaveValue(
+  await expect(website.getField('Area', website.getStop('Pickup'))).toHaveValue(
     'Mesa',
   );
 });
 
-test('a duplicate needs only a new date', async ({ site, staffApi }) => {
+test('a duplicate needs only a new date', async ({ website, staffApi }) => {
   const source = await staffApi.createAppointment({ mobility: 'wheelchair' });
-  await site.open(`/appointments/${source.id}`);
+  await website.open(`/appointments/${source.id}`);
 
-  await site.chooseAction('Duplicate');
-  await site.getField('Pickup date').fill('fri');
-  const copy = await staffApi.getAppointment(await site.sendOffer());
+  await website.chooseAction('Duplicate');
+  await website.getField('Pickup date').fill('fri');
+  const copy = await staffApi.getAppointment(await website.sendOffer());
 
   expect(copy).toMatchObject({
     mobility: 'wheelchair',
@@ -147,36 +155,48 @@ test('a duplicate needs only a new date', async ({ site, staffApi }) => {
   });
 });
 
-test('the return ride swaps the stops', async ({ site, staffApi }) => {
+test('the return ride swaps the stops', async ({ website, staffApi }) => {
   const source = await staffApi.createAppointment();
-  await site.open(`/appointments/${source.id}`);
+  await website.open(`/appointments/${source.id}`);
 
-  await site.chooseAction('Offer the return ride');
+  await website.chooseAction('Offer the return ride');
 
-  await expect(site.getField('Pickup address')).toHaveValue(source.destAddress);
-  await expect(site.getField('Destination address')).toHaveValue(
+  await expect(website.getField('Pickup address')).toHaveValue(
+    source.destAddress,
+  );
+  await expect(website.getField('Destination address')).toHaveValue(
     source.pickupAddress,
   );
 });
 
-test('repeating a save whose response was lost offers the ride once', async ({
-  site,
-  page,
-}) => {
-  await site.open('/appointments/new');
-  await site.fillRide({ 'First name': 'Zelda' });
-  await page.route(
-    '**/staff/appointments',
-    route => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
-  await site.getButton('Send offer').click();
-  await expect(page.getByRole('alert')).toBeVisible();
+test.describe('after a save whose response was lost', () => {
+  test.beforeEach(async ({ website, page }) => {
+    await website.open('/appointments/new');
+    await website.fillRide({ 'First name': 'Zelda' });
+    await page.route(
+      '**/staff/appointments',
+      route => route.fetch().then(() => route.abort()),
+      { times: 1 },
+    );
+    await website.getButton('Send offer').click();
+    await expect(page.getByRole('alert')).toBeVisible();
+  });
 
-  await site.sendOffer();
+  test('repeating it offers the ride once', async ({ website }) => {
+    await website.sendOffer();
 
-  await site.open('/?view=all&q=zelda');
-  await expect(page.getByRole('table').getByRole('link')).toHaveText([
-    'Zelda Q.',
-  ]);
+    await website.open('/?view=all&q=zelda');
+    await expect(website.getRowLinks()).toHaveText(['Zelda Q.']);
+  });
+
+  test('repeating it with a change warns that the change may be missing', async ({
+    website,
+    page,
+  }) => {
+    await website.getField('Pickup time').fill('1030a');
+
+    await website.sendOffer();
+
+    await expect(page.getByText('Check its details')).toBeVisible();
+  });
 });

@@ -7,17 +7,17 @@ import { PDF_FILE } from './website';
 type Profile = Schemas['ProviderProfile'];
 
 test('staff download the credentials that an invitee uploaded', async ({
-  site,
+  website,
   page,
   createInvitation,
 }) => {
-  await site.open(await createInvitation());
-  await site.submitOnboarding('Cactus Cab');
-  await site.open('/providers?status=invited');
-  await site.getRow('Cactus Cab').click();
+  await website.open(await createInvitation());
+  await website.submitOnboarding('Cactus Cab');
+  await website.open('/providers?status=invited');
+  await website.getRow('Cactus Cab').click();
 
   const download = page.waitForEvent('download');
-  await site.getButton(`Download ${PDF_FILE.name}`).click();
+  await website.getButton(`Download ${PDF_FILE.name}`).click();
 
   expect(await readFile(await (await download).path())).toEqual(
     PDF_FILE.buffer,
@@ -25,11 +25,11 @@ test('staff download the credentials that an invitee uploaded', async ({
 });
 
 test('an upload that is no PDF or image is refused by name', async ({
-  guestSite: site,
+  guestWebsite: website,
   page,
   createInvitation,
 }) => {
-  await site.open(await createInvitation());
+  await website.open(await createInvitation());
 
   await page
     .getByLabel('Add documents')
@@ -39,98 +39,141 @@ test('an upload that is no PDF or image is refused by name', async ({
 });
 
 test('a revoked invitation’s link stops working', async ({
-  site,
+  website,
   page,
   createInvitation,
 }) => {
   const onboardingPath = await createInvitation();
-  await site.open('/providers?status=invited');
-  await site.getRow(INVITEE_EMAIL).click();
-  await site.getButton('Revoke').click();
-  await site.submitDialog('Revoke invitation');
+  await website.open('/providers?status=invited');
+  await website.getRow(INVITEE_EMAIL).click();
+  await website.getButton('Revoke').click();
+  await website.submitDialog('Revoke invitation');
 
-  await site.open(onboardingPath);
+  await website.open(onboardingPath);
 
   await expect(page.getByText('This link no longer works')).toBeVisible();
 });
 
 test('staff add a service and a language', async ({
-  site,
+  website,
   page,
   createProviderApi,
 }) => {
   const { id } = await createProviderApi('newProvider').get<Profile>('/me');
-  await site.open(`/providers/${id}`);
+  await website.open(`/providers/${id}`);
 
-  await site.getButton('Edit').click();
+  await website.getButton('Edit').click();
   await page.getByRole('checkbox', { name: 'Interpreting' }).check();
-  await site.getField('Languages').fill('hmo');
+  await website.getField('Languages').fill('hmo');
   await page.keyboard.press('Enter');
-  await site.submitDialog('Save changes');
+  await website.submitDialog('Save changes');
 
-  await expect(site.getCard('Profile')).toContainText(/Interpreting.*Hmong/);
+  await expect(website.getCard('Profile')).toContainText(/Interpreting.*Hmong/);
 });
 
 test('suspension lists the affected assignments first, and can be undone', async ({
-  site,
+  website,
   page,
   createAssignment,
 }) => {
   const { id, providerId } = await createAssignment();
-  await site.open(`/providers/${providerId}`);
+  await website.open(`/providers/${providerId}`);
 
-  await site.getButton('Suspend').click();
-  await expect(site.dialog.locator(`a[href$="${id}"]`)).toBeVisible();
-  await site.submitDialog('Suspend provider', { Reason: 'Insurance lapsed.' });
-  await site.getButton('Reinstate').click();
-  await site.submitDialog('Reinstate provider');
+  await website.getButton('Suspend').click();
+  await expect(website.dialog.locator(`a[href$="${id}"]`)).toBeVisible();
+  await website.submitDialog('Suspend provider', {
+    Reason: 'Insurance lapsed.',
+  });
+  await website.getButton('Reinstate').click();
+  await website.submitDialog('Reinstate provider');
 
   await expect(page.getByText('Active', { exact: true })).toBeVisible();
 });
 
 test('a provider on a trip cannot be suspended', async ({
-  site,
+  website,
   createAssignment,
   uploadSteps,
 }) => {
   const { id, providerId } = await createAssignment();
   await uploadSteps(id, 'en_route');
-  await site.open(`/providers/${providerId}`);
+  await website.open(`/providers/${providerId}`);
 
-  await site.getButton('Suspend').click();
+  await website.getButton('Suspend').click();
 
-  await expect(site.getButton('Suspend provider')).toBeDisabled();
+  await expect(website.getButton('Suspend provider')).toBeDisabled();
 });
 
 test('completing a deletion request erases the provider', async ({
-  site,
+  website,
   page,
   createProviderApi,
 }) => {
   const providerApi = createProviderApi('newProvider');
   const { id, companyName, email } = await providerApi.get<Profile>('/me');
   await providerApi.post('/deletion-requests');
-  await site.open('/deletion-requests');
+  await website.open('/deletion-requests');
 
-  await site.getButton('Erase data', site.getRow(companyName)).click();
-  await site.submitDialog('Erase permanently');
+  await website.getButton('Erase data', website.getRow(companyName)).click();
+  await website.submitDialog('Erase permanently');
 
-  await site.open(`/providers/${id}`);
+  await website.open(`/providers/${id}`);
   await expect(page.getByText('data was erased')).toBeVisible();
-  await expect(site.getCard('Profile')).not.toContainText(email);
+  await expect(website.getCard('Profile')).not.toContainText(email);
 });
 
 test('a deletion request waits for unfinished assignments', async ({
-  site,
+  website,
   createAssignment,
   createProviderApi,
 }) => {
   const { providerCompanyName } = await createAssignment();
   await createProviderApi('provider').post('/deletion-requests');
 
-  await site.open('/deletion-requests');
+  await website.open('/deletion-requests');
 
-  await expect(site.getRow(String(providerCompanyName))).toContainText(
+  await expect(website.getRow(String(providerCompanyName))).toContainText(
     'Waiting on',
+  );
+});
+
+test('editing a provider keeps a colleague’s change to another field', async ({
+  website,
+  staffApi,
+  createProviderApi,
+}) => {
+  const { id, companyName, phone, serviceTypes, languages } =
+    await createProviderApi('newProvider').get<Profile>('/me');
+  await website.open(`/providers/${id}`);
+  await website.getButton('Edit').click();
+  await staffApi.put(`/staff/providers/${id}`, {
+    companyName,
+    phone,
+    serviceTypes,
+    languages,
+    contactName: 'Kit Okafor',
+  });
+
+  await website.submitDialog('Save changes', { Phone: '6025550177' });
+
+  await expect(website.getCard('Profile')).toContainText(
+    /Kit Okafor.*\(602\) 555-0177/,
+  );
+});
+
+test('an upload over the size limit is refused by name', async ({
+  guestWebsite: website,
+  page,
+  createInvitation,
+}) => {
+  await website.open(await createInvitation());
+  await expect(page.getByText('up to 10 MB each')).toBeVisible();
+
+  await page
+    .getByLabel('Add documents')
+    .setInputFiles({ ...PDF_FILE, buffer: Buffer.alloc(10 * 1024 * 1024 + 1) });
+
+  await expect(page.getByRole('alert')).toContainText(
+    'license.pdf: This file is larger than 10 MB.',
   );
 });

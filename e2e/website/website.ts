@@ -5,6 +5,7 @@ import type { Schemas } from '../../dev/serverApi/jsonClient';
 import { WEBSITE_URL } from '../environment';
 
 export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
+export const TABLET_VIEWPORT = { width: 768, height: 1024 };
 
 export const PDF_FILE = {
   name: 'license.pdf',
@@ -42,6 +43,13 @@ export class Website {
     });
   }
 
+  /** Answers the next request for `urlPattern` as the server does once the access token has expired. */
+  async expireTokenOnce(urlPattern: string): Promise<void> {
+    await this.page.route(urlPattern, route => route.fulfill({ status: 401 }), {
+      times: 1,
+    });
+  }
+
   /** Stands in for operator settings that the test server lacks. */
   async overrideProfile(
     changes: Partial<Schemas['StaffProfile']>,
@@ -66,6 +74,11 @@ export class Website {
 
   getRow(text: string): Locator {
     return this.page.getByRole('row').filter({ hasText: text });
+  }
+
+  /** The link that opens each row of the page's table. */
+  getRowLinks(): Locator {
+    return this.page.getByRole('table').getByRole('link');
   }
 
   getHeading(name: string | RegExp): Locator {
