@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AddressStops, AreaStops } from '../../components/AppointmentStops';
 import { AppText } from '../../components/AppText';
@@ -7,7 +8,6 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { InfoRow } from '../../components/InfoRow';
 import { ScheduleHeader } from '../../components/ScheduleHeader';
-import { SplitRow } from '../../components/SplitRow';
 import { StatusChip } from '../../components/StatusChip';
 import { useSettings } from '../../hooks/useServices';
 import {
@@ -17,6 +17,7 @@ import {
   formatSessionLength,
 } from '../../i18n/appointmentFormats';
 import { joinParts } from '../../i18n/quantityFormats';
+import { spacing } from '../../theme/tokens';
 import type { AppointmentStatus, Assignment } from '../../types/api';
 import { hasRide } from '../../utils/appointment';
 
@@ -47,8 +48,8 @@ export function AssignmentSummary({
         <AreaStops facts={assignment} />
       )}
       <Divider />
-      <SplitRow>
-        <AppText variant="detail" color="textSecondary">
+      <View style={styles.footer}>
+        <AppText variant="detail" color="textSecondary" style={styles.facts}>
           {joinParts(
             t(`services.${assignment.serviceType}`),
             hasRide(assignment) &&
@@ -62,7 +63,12 @@ export function AssignmentSummary({
           )}
         </AppText>
         <AssignmentAmount assignment={assignment} status={status} />
-      </SplitRow>
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  facts: { flex: 1 },
+});
