@@ -17,12 +17,12 @@ from tenderway.notifications.service import notify_providers
 
 
 def lock_company_for_share(session: AppSession, company_id: UUID) -> None:
-    """Called before creating an appointment, so that no concurrently approved provider misses it."""
+    """Precedes creating an appointment, so that no concurrently approved provider misses it."""
     session.get_one(ClientCompany, company_id, with_for_update={"read": True})
 
 
 def lock_company(session: AppSession, company_id: UUID) -> None:
-    """Called before changing a provider's eligibility. Waits for `lock_company_for_share` holders."""
+    """Precedes a change of eligibility, which must not overlap the creation of an appointment."""
     session.get_one(ClientCompany, company_id, with_for_update={"key_share": True})
 
 
