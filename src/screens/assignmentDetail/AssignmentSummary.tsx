@@ -49,19 +49,25 @@ export function AssignmentSummary({
       )}
       <Divider />
       <View style={styles.footer}>
-        <AppText variant="detail" color="textSecondary" style={styles.facts}>
-          {joinParts(
-            t(`services.${assignment.serviceType}`),
-            hasRide(assignment) &&
-              t(
-                assignment.roundTrip
-                  ? 'appointment.roundTrip'
-                  : 'appointment.oneWay',
-              ),
-            formatRideLength(t, assignment, distanceUnit),
-            formatSessionLength(t, assignment),
-          )}
-        </AppText>
+        <View style={styles.facts}>
+          <AppText variant="detail" color="textSecondary">
+            {joinParts(
+              t(`services.${assignment.serviceType}`),
+              hasRide(assignment) &&
+                t(
+                  assignment.roundTrip
+                    ? 'appointment.roundTrip'
+                    : 'appointment.oneWay',
+                ),
+            )}
+          </AppText>
+          <AppText variant="detail" color="textSecondary">
+            {joinParts(
+              formatRideLength(t, assignment, distanceUnit),
+              formatSessionLength(t, assignment),
+            )}
+          </AppText>
+        </View>
         <AssignmentAmount assignment={assignment} status={status} />
       </View>
     </Card>
