@@ -1,8 +1,8 @@
 """The production app with stand-ins handed in, plus the /dev routes."""
 
 import logging
-import random
 from datetime import timedelta
+from random import Random
 
 from fastapi import APIRouter, FastAPI
 from pydantic import Field
@@ -20,6 +20,9 @@ from tenderway.jobs import run_all_jobs
 from tenderway.main import create_app
 from tenderway.models.enums import Mobility, ServiceType
 from tenderway.runtime import Runtime
+
+# Each reset restarts the sequence of drafts, which keeps the browser tests reproducible.
+DRAFT_SEED = 6
 
 
 class ClockAdvance(RequestSchema):
@@ -45,6 +48,7 @@ class DraftInput(RequestSchema):
 
 def create_dev_router(dependencies: DevDependencies, runtime: Runtime) -> APIRouter:
     router = APIRouter(prefix="/dev")
+    draft_random = Random(DRAFT_SEED)
 
     @router.get("/clock")
     def get_clock() -> ClockState:
@@ -65,14 +69,15 @@ def create_dev_router(dependencies: DevDependencies, runtime: Runtime) -> APIRou
 
     @router.post("/reset", status_code=204)
     def reset_server(body: ResetInput) -> None:
+        draft_random.seed(DRAFT_SEED)
         reset_state(dependencies, runtime, should_seed=body.seed)
 
     @router.post("/appointment-drafts")
     def draft_appointment(body: DraftInput) -> AppointmentCreate:
         now = dependencies.clock.get_time()
         draft = Draft(
-            random.choice(list(PATIENTS)),
-            random.choice(list(CLINICS)),
+            draft_random.choice(list(PATIENTS)),
+            draft_random.choice(list(CLINICS)),
             now + timedelta(minutes=body.pickup_in_minutes),
             **body.model_dump(exclude={"pickup_in_minutes", "deadline_in_minutes"}),
         )
